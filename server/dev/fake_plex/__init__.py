@@ -1,0 +1,1 @@
+"""An HTTP stand-in for plex.tv and Plex Media Server."""
