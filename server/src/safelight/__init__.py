@@ -1,0 +1,1 @@
+"""Read-only HTTP API over the photo libraries of Plex servers."""
