@@ -11,6 +11,7 @@ A library is a tree of folders, photos and clips. It holds no Plex ids: a server
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cached_property
 from pathlib import Path, PurePosixPath
 from typing import TypeVar
 
@@ -59,7 +60,16 @@ class MediaFile:
 
     @property
     def display_title(self) -> str:
-        return self.title or PurePosixPath(self.file_name).stem
+        return self.title or self.file_name.removesuffix(self.extension)
+
+    @cached_property
+    def extension(self) -> str:
+        """The extension of `file_name` with its dot, in its own case."""
+        return PurePosixPath(self.file_name).suffix
+
+    @cached_property
+    def size_bytes(self) -> int:
+        return self.source.stat().st_size
 
 
 @dataclass(frozen=True, kw_only=True, eq=False)

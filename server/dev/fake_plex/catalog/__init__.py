@@ -1,0 +1,1 @@
+"""The indexed content of a photo library, its queries and its JSON."""
