@@ -54,3 +54,10 @@ def create_clip(path: Path, duration_seconds: int = 3) -> Clip:
         duration_ms=duration_seconds * 1000,
         audio_codec=None,
     )
+
+
+def create_corrupt_photo(path: Path) -> Photo:
+    """Describe a file that Plex lists as a JPEG and that no decoder accepts."""
+    if not path.exists():
+        path.write_bytes(bytes(range(256)) * 8)
+    return Photo(source=path, file_name=path.name, width=1600, height=1200)

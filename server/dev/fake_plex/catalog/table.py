@@ -4,7 +4,7 @@ import calendar
 import re
 from collections import defaultdict
 from collections.abc import Hashable
-from datetime import datetime
+from datetime import date
 from functools import cached_property
 from pathlib import PurePosixPath
 from typing import Self
@@ -29,7 +29,7 @@ _TYPE_NUMBERS = {Clip: CLIP_TYPE, Photo: PHOTO_TYPE, Folder: FOLDER_TYPE}
 _NUMBER = re.compile(r"[0-9]+")
 
 
-def to_timestamp(local_time: datetime | None) -> int:
+def to_timestamp(local_time: date | None) -> int:
     """Return the seconds from 1970-01-01 00:00 to `local_time`, with no time zone applied."""
     return calendar.timegm(local_time.timetuple()) if local_time else UNDATED
 
