@@ -1,0 +1,1 @@
+"""Sign-in through Plex, and the sessions that it yields."""

@@ -1,0 +1,1 @@
+"""Photos, clips and folders, addressed by rating key."""

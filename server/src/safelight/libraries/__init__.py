@@ -1,0 +1,1 @@
+"""Pages, date counts and search within one photo library."""

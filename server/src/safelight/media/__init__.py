@@ -1,0 +1,1 @@
+"""Images, original files and video playback."""

@@ -1,0 +1,1 @@
+"""The Plex servers of an account and their photo libraries."""
