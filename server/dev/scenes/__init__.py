@@ -1,0 +1,1 @@
+"""Procedural pictures and clips for the demo libraries."""

@@ -1,0 +1,1 @@
+"""One module per subject. Each `paint_*` function fills a whole `Canvas`."""
