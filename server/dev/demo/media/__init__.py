@@ -1,0 +1,1 @@
+"""The files that the demo libraries share. A change in this package invalidates their cache."""
