@@ -1,10 +1,9 @@
-"""What the backend needs only in development. Pure ASGI, which keeps disconnects visible."""
+"""What the backend needs only for the browser preview. Pure ASGI keeps disconnects visible."""
 
 from starlette.datastructures import MutableHeaders
 from starlette.middleware.cors import CORSMiddleware
 from starlette.requests import HTTPConnection
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from yarl import URL
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 TOKEN_COOKIE = "safelight_token"
 # Origins on this machine or its private network. A public site must not get to use the cookie.
@@ -35,29 +34,3 @@ class CookieAuthorizationMiddleware:
         if scope["type"] == "http" and (token := HTTPConnection(scope).cookies.get(TOKEN_COOKIE)):
             MutableHeaders(scope=scope).setdefault("Authorization", f"Bearer {token}")
         await self._app(scope, receive, send)
-
-
-class SignInHostMiddleware:
-    """Gives `auth_url` the host of the sign-in request, so that a phone can open the page."""
-
-    def __init__(self, app: ASGIApp, auth_url: str) -> None:
-        self._app = app
-        self._auth_url = auth_url
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_sign_in = scope["type"] == "http" and scope["path"] == "/auth/pins"
-        if not is_sign_in or not (host := HTTPConnection(scope).url.hostname):
-            await self._app(scope, receive, send)
-            return
-
-        reachable_url = str(URL(self._auth_url).with_host(host)).encode()
-        MutableHeaders(scope=scope)["Accept-Encoding"] = "identity"
-
-        async def send_with_host(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                del MutableHeaders(scope=message)["Content-Length"]
-            elif "body" in message:
-                message["body"] = message["body"].replace(self._auth_url.encode(), reachable_url)
-            await send(message)
-
-        await self._app(scope, receive, send_with_host)
