@@ -11,7 +11,7 @@ from dev.demo.media.manifest import POOL
 from dev.demo.small_libraries import build_garden, build_scanned_slides, build_summers_at_the_lake
 from dev.fake_plex.library import Library
 
-# Few scenes have more variants, so the later ones would be adjacent in the pool.
+# Too few scenes have higher variants to keep pictures of one scene apart.
 POOL_VARIANT_COUNT = 8
 
 

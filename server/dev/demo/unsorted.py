@@ -90,7 +90,7 @@ def _add_original_formats(folder: Folder, factory: ItemFactory, times: Iterator[
         ("Pine wood.HEIC", "heic", Scene.FOREST),
         ("Harbor print.tif", "tiff", Scene.CITY),
     ):
-        photo = create_original(file_name, container, POOL[scene][2])
+        photo = create_original(file_name, container, POOL[scene][5])
         folder.add(replace(photo, conversion_fails=True, thumbnail_size=720))
     unreadable = create_original("Night sky.RAF", "raw", POOL[Scene.STARS][0])
     folder.add(replace(unreadable, conversion_fails=True, thumbnail_fails=True))

@@ -13,6 +13,7 @@ from dev.scenes.drawing.fields import Size
 
 CLIP_SIZE = (640, 360)
 FRAME_RATE = 15
+VIDEO_BIT_RATE = 750_000
 SAMPLE_RATE = 32_000
 MAX_PAN_DURATION_S = 6
 H264_OPTIONS = {"preset": "ultrafast", "deblock": "1:1"}
@@ -66,7 +67,7 @@ def write_clip(picture: Image.Image, path: Path, duration_s: int, clip_format: C
             height=CLIP_SIZE[1],
             pix_fmt=clip_format.pixel_format,
             gop_size=FRAME_RATE,
-            bit_rate=750_000,
+            bit_rate=VIDEO_BIT_RATE,
         )
         audio = container.add_stream(
             clip_format.audio_codec, SAMPLE_RATE, layout="mono", bit_rate=48_000

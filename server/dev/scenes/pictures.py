@@ -10,7 +10,9 @@ from dev.scenes.drawing.canvas import Canvas
 from dev.scenes.drawing.fields import Size
 from dev.scenes.drawing.lens import add_vignette_and_grain
 from dev.scenes.subjects import (
+    autumn,
     balloons,
+    beaches,
     celebrations,
     city,
     countryside,
@@ -55,10 +57,10 @@ class Scene(StrEnum):
 
 PAINTERS: dict[Scene, Callable[[Canvas], None]] = {
     Scene.AURORA: night.paint_aurora,
-    Scene.AUTUMN: forests.paint_autumn,
+    Scene.AUTUMN: autumn.paint_autumn,
     Scene.BALLOONS: balloons.paint_balloons,
     Scene.BAUBLES: celebrations.paint_baubles,
-    Scene.BEACH: sea.paint_beach,
+    Scene.BEACH: beaches.paint_beach,
     Scene.CANDLES: celebrations.paint_candles,
     Scene.CHERRY_BLOSSOM: flowers.paint_cherry_blossom,
     Scene.CITY: city.paint_city,
@@ -71,11 +73,11 @@ PAINTERS: dict[Scene, Callable[[Canvas], None]] = {
     Scene.FOREST: forests.paint_forest,
     Scene.FRUIT: still_life.paint_fruit,
     Scene.LAKE: mountains.paint_lake,
-    Scene.LEAVES: forests.paint_leaves,
+    Scene.LEAVES: autumn.paint_leaves,
     Scene.MEADOW: countryside.paint_meadow,
     Scene.PARTY_BALLOONS: celebrations.paint_party_balloons,
     Scene.PEAKS: mountains.paint_peaks,
-    Scene.PEBBLES: still_life.paint_pebbles,
+    Scene.PEBBLES: beaches.paint_pebbles,
     Scene.RIDGES: mountains.paint_ridges,
     Scene.SNOW: mountains.paint_snow,
     Scene.STARS: night.paint_stars,

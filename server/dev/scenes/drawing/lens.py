@@ -58,7 +58,7 @@ def add_bloom(canvas: Canvas, threshold: int, gain: float) -> None:
 
 def add_vignette_and_grain(canvas: Canvas) -> None:
     grain = canvas.rng.random((canvas.height, canvas.width), dtype=np.float32) * 0.03
-    vignette = np.square((canvas.x - 0.5) ** 2 + (canvas.y - 0.5) ** 2) * 0.85
+    vignette = np.square((canvas.x - 0.5) ** 2 + (canvas.y - 0.5) ** 2) * 0.7
     canvas.paint_layer("#05060c", vignette + grain)
 
 

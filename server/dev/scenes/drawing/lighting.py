@@ -20,6 +20,10 @@ class Lighting:
     sun_slope: float
     """Tangent of the sun's elevation."""
 
+    @property
+    def is_sun_low(self) -> bool:
+        return self.sun_slope < 0.5
+
     def illuminate_gradient(self, gradient: Gradient) -> Gradient:
         """Return the colors of `gradient` as they appear in full sunlight."""
         sunlight = np.array(ImageColor.getrgb(self.illumination[-1])) / 255

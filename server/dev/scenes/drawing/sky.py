@@ -19,7 +19,7 @@ def paint_sky(canvas: Canvas, lighting: Lighting, horizon: float, cloud_cover: f
     density = project_plane(texture, size, depth_ratio=3.2)[::-1] + (cloud_cover * 2.4 - 1.3)
     thickness = blur_field(density, 12) * 0.7 + density * 0.3
     # A low sun lights the clouds from below, a high sun from above.
-    light_offset = 14 if lighting.sun_slope < 0.5 else -14
+    light_offset = 14 if lighting.is_sun_low else -14
     rows_toward_sun = np.clip(np.arange(size[1]) + light_offset, 0, size[1] - 1)
     brightness = 0.88 + (thickness - thickness[rows_toward_sun]) * 0.36 - thickness * 0.3
     horizon_fade = smoothstep(1.02, 0.7, canvas.y[: size[1]] / horizon)

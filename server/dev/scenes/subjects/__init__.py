@@ -1,1 +1,1 @@
-"""One module per subject. Each `paint_*` function fills a whole `Canvas`."""
+"""The painters of the scenes, grouped by subject."""

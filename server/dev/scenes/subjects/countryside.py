@@ -13,16 +13,25 @@ from dev.scenes.subjects.flowers import paint_stemmed_flower
 
 GRASS = ("#12300c", "#4a801c", "#c2d45a")
 MEADOW_SPECIES = (
-    (blossoms.POPPY, blossoms.POPPY),
+    (blossoms.POPPY,),
     (blossoms.SUNFLOWER,),
     (blossoms.DAISY, blossoms.FLAX),
     (blossoms.COSMOS, blossoms.DAISY),
+    (blossoms.SUNFLOWER,),
+    (blossoms.ASTER, blossoms.POPPY),
 )
 LAVENDER = ("#140c2e", "#5a38a8", "#c0a0f5")
 RED_TULIPS = ("#0f2b0c", "#3f6b1c", "#c4140f", "#ff5238")
 YELLOW_TULIPS = ("#0f2b0c", "#3f6b1c", "#f0b005", "#ffe85c")
 PINK_TULIPS = ("#0f2b0c", "#3f6b1c", "#e03f8f", "#ffb3d4")
-CROP_GRADIENTS = ((RED_TULIPS, YELLOW_TULIPS, PINK_TULIPS), (LAVENDER,))
+WHITE_TULIPS = ("#0f2b0c", "#3f6b1c", "#e0dcc8", "#ffffff")
+CROP_GRADIENTS = (
+    (RED_TULIPS, YELLOW_TULIPS, PINK_TULIPS),
+    (LAVENDER,),
+    (YELLOW_TULIPS,),
+    (PINK_TULIPS, WHITE_TULIPS),
+    (LAVENDER,),
+)
 
 
 def paint_meadow(canvas: Canvas) -> None:
@@ -54,7 +63,9 @@ def paint_flower_field(canvas: Canvas) -> None:
     count = 36_000
     nearness = np.sort(rng.random(count) ** 2) * 1.2 + 0.03
     x = rng.uniform(-0.02, 1.02, count)
-    lateral = (x - rng.uniform(0.35, 0.65)) * canvas.width / 420 / (nearness + 0.03)
+    lateral = (
+        (x - canvas.select_by_variant((0.3, 0.5, 0.85))) * canvas.width / 420 / (nearness + 0.03)
+    )
     mound = np.abs(np.sin(lateral * np.pi))
     y = horizon + nearness * (1 - horizon) * (1 - mound * 0.16)
     brightness = mound**2 * 0.62 + np.sin(lateral * 2 * np.pi) * 0.1 + rng.random(count) * 0.38
@@ -87,6 +98,6 @@ def _paint_farmland(canvas: Canvas) -> float:
         foliage = [tint_gradient(colors, lighting.haze, haze) for colors in trees.SUMMER_FOLIAGE]
         crowns = [trees.create_broadleaf(rng, height_px, gradient) for gradient in foliage]
         trees.paint_trees(canvas, crowns, rng.random(count), horizon + 0.005)
-    if lighting.sun_slope < 0.5:
+    if lighting.is_sun_low:
         paint_sun(canvas, (rng.uniform(0.2, 0.8), horizon - 0.11))
     return horizon

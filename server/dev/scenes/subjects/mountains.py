@@ -11,13 +11,30 @@ from dev.scenes.drawing.fields import (
     tint_gradient,
 )
 from dev.scenes.drawing.jetty import paint_jetty
-from dev.scenes.drawing.lighting import DAYLIGHT_CYCLE, MORNING, TWILIGHT_CYCLE
+from dev.scenes.drawing.lighting import (
+    AMBER,
+    DAWN,
+    DAYLIGHT_CYCLE,
+    GOLDEN_HOUR,
+    MORNING,
+    NOON,
+    SUNSET,
+)
 from dev.scenes.drawing.mountain_range import paint_mountain_range
 from dev.scenes.drawing.noise import generate_noise, generate_profile
 from dev.scenes.drawing.sky import paint_sky, paint_sun
 from dev.scenes.drawing.water import paint_sailboat, paint_water
 
 PASTURE = ("#12290e", "#4f7f24", "#b5c950")
+# Each gradient runs from the farthest ridge to the nearest.
+RIDGE_PALETTES = (
+    (MORNING, ("#a9cfe0", "#5596b0", "#1f5f66", "#08241c")),
+    (SUNSET, ("#c9756f", "#6b3563", "#2b2a55", "#07121a")),
+    (GOLDEN_HOUR, ("#dcc48f", "#7d9455", "#35602b", "#0c2410")),
+    (DAWN, ("#cdb2d4", "#7f77ab", "#464e8c", "#07121a")),
+    (AMBER, ("#e8934a", "#a8481f", "#52201c", "#140a0c")),
+    (NOON, ("#9cc2e8", "#4f83c4", "#1f4a85", "#06182b")),
+)
 LAKE_COLORS = ("#06485c", "#0b2a40", "#0a7078", "#14304f")
 
 
@@ -80,16 +97,15 @@ def paint_lake(canvas: Canvas) -> None:
 
 
 def paint_ridges(canvas: Canvas) -> None:
-    lighting = canvas.select_by_variant((MORNING, *TWILIGHT_CYCLE))
+    lighting, gradient = canvas.select_by_variant(RIDGE_PALETTES)
     horizon = canvas.rng.uniform(0.34, 0.48)
     paint_sky(canvas, lighting, horizon + 0.05, canvas.rng.uniform(0.15, 0.5))
-    gradient = (lighting.haze, lighting.clouds[0], lighting.illumination[0], "#07121a")
     mist = generate_noise(canvas.rng, canvas.size, (380, 110)) * 0.13 + 0.5
     for nearness in np.linspace(0.06, 1, 7).tolist():
         profile = generate_profile(canvas.rng, canvas.width, 260 + nearness * 420, 0.44)
         crest = horizon + nearness**1.5 * (0.93 - horizon) + profile * (0.02 + nearness * 0.03)
         color = mix_colors(gradient, nearness)
-        mist_color = mix_colors((color, lighting.sky[-1]), 0.75 - nearness * 0.55)
+        mist_color = mix_colors((color, lighting.sky[-1]), 0.62 - nearness * 0.48)
         top_row = int(crest.min() * canvas.height)
         below_crest = canvas.y[top_row:] - crest
         if nearness > 0.6:
@@ -97,4 +113,5 @@ def paint_ridges(canvas: Canvas) -> None:
             trees.paint_trees(canvas, [conifer], canvas.rng.random(int(70 / nearness**4)), crest)
         layer = colorize_field(below_crest * 11 * mist[top_row:], (color, mist_color))
         canvas.paint_layer(layer, below_crest * canvas.height, top_row)
-    paint_sun(canvas, (canvas.rng.uniform(0.2, 0.8), horizon - 0.08))
+    if lighting.is_sun_low:
+        paint_sun(canvas, (canvas.rng.uniform(0.2, 0.8), horizon - 0.08))

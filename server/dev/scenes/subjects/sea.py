@@ -1,26 +1,17 @@
-"""Sea sunsets, coasts and beaches seen from above."""
-
-import math
+"""Sea sunsets and sailboats off a coast."""
 
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageDraw
 
 from dev.scenes.drawing.canvas import Canvas
 from dev.scenes.drawing.fields import colorize_field, create_grid, mix_colors, smoothstep
-from dev.scenes.drawing.lighting import MORNING, NOON, TWILIGHT_CYCLE
+from dev.scenes.drawing.lighting import DAWN, GOLDEN_HOUR, MORNING, NOON, TWILIGHT_CYCLE
 from dev.scenes.drawing.mountain_range import paint_mountain_range
-from dev.scenes.drawing.noise import generate_noise, generate_profile
+from dev.scenes.drawing.noise import generate_profile
 from dev.scenes.drawing.sky import paint_sky, paint_sun
-from dev.scenes.drawing.sprites import add_drop_shadow, create_sprite, rotate_sprite, shade_sprite
 from dev.scenes.drawing.water import paint_sailboat, paint_water
 
-# From dry sand, through the waterline at the third stop, to deep water.
-SHORE_GRADIENTS = (
-    ("#f3e2c0", "#ecd5ab", "#bfa87f", "#62d0bd", "#14a8b0", "#067c9c", "#04527d"),
-    ("#e9c48f", "#dfb277", "#a8855a", "#4fae94", "#12857f", "#075c68", "#053a4f"),
-    ("#fbf0e2", "#f6e0cf", "#d8c4ae", "#97e6e0", "#3cc6de", "#1493cc", "#0a62ad"),
-)
-PARASOL_COLORS = ("#e8352e", "#ffb81f", "#1769c9", "#ff6f91", "#0c9c8a")
+SAIL_COLORS = ("#ffffff", "#e8452c", "#fff6e4", "#ffc933")
 
 
 def paint_sunset(canvas: Canvas) -> None:
@@ -44,54 +35,35 @@ def paint_sunset(canvas: Canvas) -> None:
     canvas.paint_layer(highlights, glitter * 1.5, canvas.height - len(waves))
     if canvas.variant % 3 == 1:
         paint_sailboat(canvas, (1.05 - sun_x, horizon + 0.07), 190, "#241a26")
+    elif canvas.variant % 3 == 2:
+        _paint_grass_silhouettes(canvas)
 
 
 def paint_coast(canvas: Canvas) -> None:
-    lighting = canvas.select_by_variant((NOON, MORNING))
+    lighting = canvas.select_by_variant((NOON, MORNING, GOLDEN_HOUR, NOON, DAWN))
     horizon = canvas.rng.uniform(0.45, 0.62)
     paint_sky(canvas, lighting, horizon, canvas.rng.uniform(0.3, 0.55))
     relief = canvas.rng.uniform(0.07, 0.2)
     paint_mountain_range(canvas, lighting, (horizon - 0.005, horizon), relief)
     paint_water(canvas, horizon, canvas.select_by_variant(("#04629c", "#039aa8", "#0a4a85")), 1)
-    for nearness in canvas.select_by_variant(((0.08, 0.2, 0.7), (0.3,), (0.1, 1), (0.05, 0.14))):
+    for nearness in canvas.select_by_variant(((0.08, 0.2, 0.7), (0.6,), (0.1, 1), (0.1, 0.3))):
         waterline = (canvas.rng.uniform(0.22, 0.78), horizon + nearness * 0.2)
-        sail_color = canvas.select_random(("#ffffff", "#fff6e4", "#ffffff", "#e8452c"))
+        sail_color = canvas.select_by_variant(SAIL_COLORS)
         paint_sailboat(canvas, waterline, 40 + nearness * canvas.rng.uniform(220, 380), sail_color)
 
 
-def paint_beach(canvas: Canvas) -> None:
-    angle = canvas.variant * 2.4 - 1
-    offshore = (canvas.x - 0.5) * math.cos(angle) + (canvas.y - 0.5) * math.sin(angle) + 0.14
-    offshore += generate_noise(canvas.rng, canvas.size, (520, 520), persistence=0.36) * 0.04
-    turbulence = generate_noise(canvas.rng, canvas.size, (70, 70), persistence=0.68)
-    ripples = generate_noise(canvas.rng, canvas.size, (22, 16), persistence=0.6)
-    submersion = smoothstep(0, 0.2, offshore)
-    depth = 0.34 + offshore * 0.85 + (0.8 - np.abs(ripples)) * (0.02 - submersion * 0.05)
-    canvas.image = colorize_field(depth, canvas.select_by_variant(SHORE_GRADIENTS))
-    reef = generate_noise(canvas.rng, canvas.size, (260, 260), persistence=0.7)
-    canvas.paint_layer("#06404f", smoothstep(0.7, 1.7, reef) * submersion * 0.5)
-
-    lace = np.maximum(1 - np.abs(turbulence + ripples * 0.3), 0)
-    for behind_front in (offshore, offshore - 0.15 + reef * 0.018):
-        distance = behind_front + turbulence * 0.004
-        decay = np.exp(np.abs(distance) * -20)
-        foam = np.clip(distance * 260, 0, 1) * decay * (decay * 0.9 + lace * 1.3)
-        canvas.paint_layer("#fbffff", foam * (0.9 + ripples * 0.1))
-
-    for row in range(50, canvas.height, 125):
-        for column in range(50, canvas.width, 125):
-            if offshore[row, column] < -0.11 and canvas.rng.random() < 0.42:
-                x, y = canvas.rng.normal((column, row), 16) / canvas.size
-                towel = Image.new("RGBA", (22, 48), canvas.select_random(PARASOL_COLORS))
-                canvas.paste_sprite(
-                    rotate_sprite(towel, canvas.rng.normal(0, 25)), (x - 0.03, y + 0.03)
-                )
-                canvas.paste_sprite(_create_parasol(canvas.select_random(PARASOL_COLORS)), (x, y))
-
-
-def _create_parasol(color: str) -> Image.Image:
-    x, y = create_grid((68, 68), -1, 1)
-    panels = np.sin(np.arctan2(y, x) * 5)
-    outline = (0.98 - np.hypot(x, y) - np.abs(panels) * 0.05) * 30
-    parasol = create_sprite(panels * 4 + 0.5, (color, "#fffaf0"), outline)
-    return add_drop_shadow(shade_sprite(parasol, "#1c2440", (x + y) * 0.2), 9, 0.5)
+def _paint_grass_silhouettes(canvas: Canvas) -> None:
+    rng = canvas.rng
+    # Drawn at twice the size, because ImageDraw does not antialias.
+    mask = Image.new("L", (canvas.width * 2, canvas.height * 2))
+    draw = ImageDraw.Draw(mask)
+    along = np.linspace(0, 1, 30)
+    for x in rng.beta(0.5, 0.5, 170):
+        height = 0.1 + rng.random() ** 3 * 0.55
+        lean = rng.normal(0.12, 0.2) * height
+        stalk = np.column_stack([x + along**2.5 * lean, 1 - along * height]) * mask.size
+        draw.line(stalk.ravel().tolist(), 255, 5)
+        if height > 0.3:
+            for node in np.repeat(stalk[-7:], 9, axis=0):
+                draw.line([*node, *(node + rng.normal((lean * 150, -34), 12))], 255, 3)
+    canvas.image.paste("#140b10", mask=mask.reduce(2))

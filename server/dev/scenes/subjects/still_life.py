@@ -1,12 +1,13 @@
-"""Fruit, pebbles and coffee, seen from above."""
+"""Fruit and coffee, seen from above."""
 
 import numpy as np
 from PIL import Image
 
 from dev.scenes.drawing import sprites
 from dev.scenes.drawing.canvas import Canvas
-from dev.scenes.drawing.fields import colorize_field, create_grid, mix_colors, smoothstep
+from dev.scenes.drawing.fields import Gradient, colorize_field, create_grid, mix_colors, smoothstep
 from dev.scenes.drawing.noise import generate_noise
+from dev.scenes.drawing.pile import paint_pile
 
 WOOD_GRADIENTS = (
     ("#1f1008", "#6b4021", "#a87442"),
@@ -23,24 +24,20 @@ FRUITS = (
     (("#080a20", "#2b3a78", "#8098cc"), 74, 0.2),
     (("#1f3d05", "#7ab31c", "#d5ec62"), 195, 0.7),
 )
-STONE_COLORS = ("#8a8f96", "#c9c0b0", "#5a6470", "#b08a6b", "#e4e0d8", "#7a8a85", "#a8685a")
 GOLDEN_ANGLE = 2.39996
 
 
 def paint_fruit(canvas: Canvas) -> None:
     rng = canvas.rng
+    gradient, diameter, gloss = canvas.select_by_variant(FRUITS)
+    if canvas.variant % 4 in (0, 3):
+        fruits = [_create_fruit(canvas, gradient, diameter + 60, gloss) for _ in range(10)]
+        paint_pile(canvas, fruits, spacing_px=diameter + 55, shadow_color=gradient[0])
+        return
     _paint_table(canvas)
     center = canvas.select_point(0.44)
-    canvas.paste_sprite(_create_dish(800, canvas.select_random(GLAZE_COLORS[:2])), center)
-    gradient, diameter, gloss = canvas.select_by_variant(FRUITS)
-    x, y = create_grid((diameter, diameter), -1, 1)
-    fruits = []
-    for calyx_x, calyx_y in rng.uniform(-0.5, 0.5, (8, 2)):
-        sphere = sprites.create_sphere(rng, diameter, gradient, gloss, roughness=0.03)
-        calyx = 1.6 * np.exp(-np.hypot(x - calyx_x, y - calyx_y) * diameter / 14)
-        fruit = sprites.shade_sprite(sphere, "#1f2408", calyx)
-        fruit = sprites.scale_sprite(fruit, diameter * rng.uniform(0.86, 1), rng.uniform(0.95, 1.1))
-        fruits.append(sprites.add_drop_shadow(fruit, diameter // 10))
+    canvas.paste_sprite(_create_dish(800, canvas.select_by_variant(GLAZE_COLORS[:2])), center)
+    fruits = [_create_fruit(canvas, gradient, diameter, gloss) for _ in range(8)]
     for pile_radius in (350 - diameter / 2, 260 - diameter * 0.7):
         count = int((pile_radius / diameter * 2 + 0.5) ** 2)
         for index in reversed(range(count)):
@@ -67,26 +64,28 @@ def paint_coffee(canvas: Canvas) -> None:
     radius = np.hypot(x, y)
     swirl = generate_noise(canvas.rng, size, (90, 90), persistence=0.55)
     heart = np.hypot(x * 1.05, y * 1.15 + np.sqrt(np.abs(x) + 0.002) * 0.55 - 0.25) + swirl * 0.012
-    milk = smoothstep(0.68, 0.58, heart) * (0.85 + np.sin(heart * 42) * heart * 0.5)
+    heart_rings = smoothstep(0.68, 0.58, heart) * (0.85 + np.sin(heart * 42) * heart * 0.5)
+    fronds = np.sin((y + np.abs(x) ** 0.6 * 0.35 + x**2 * 0.6) * 30 + swirl * 0.3) * 1.5 + 0.8
+    rosetta = np.clip(fronds, 0, 1) * smoothstep(0.8, 0.7, np.hypot(x * (1.4 - y * 0.9), y))
+    spiral = smoothstep(0, 0.9, np.sin(radius * 24 + np.arctan2(y, x) + swirl * 0.4) - radius**4)
+    milk = canvas.select_by_variant((rosetta, heart_rings, spiral))
     crema = 0.5 - radius**5 * 0.36 + swirl * 0.035 + milk * 0.55
     gradient = ("#2b1204", "#8a4a1a", "#c98a45", "#efd5ab", "#fffaf0")
     canvas.paste_sprite(sprites.create_sprite(crema, gradient, (1 - radius) * 90), center)
 
 
-def paint_pebbles(canvas: Canvas) -> None:
+def _create_fruit(
+    canvas: Canvas, gradient: Gradient, diameter_px: int, gloss: float
+) -> Image.Image:
     rng = canvas.rng
-    canvas.fill_gradient(("#3a342c", "#2b2620"))
-    gloss, diameter = canvas.select_by_variant(((0.05, 170), (0.6, 120)))
-    stones = []
-    for color in STONE_COLORS * 4:
-        gradient = ("#16161c", color, mix_colors((color, "#fff"), 0.45))
-        sphere = sprites.create_sphere(rng, diameter, gradient, gloss, roughness=0.05)
-        stone = sprites.scale_sprite(sphere, diameter * rng.uniform(0.4, 1), rng.uniform(1.1, 1.6))
-        stones.append(sprites.add_drop_shadow(sprites.rotate_sprite(stone, rng.normal(0, 35)), 11))
-    for stone_count in (260, 130, 50):
-        canvas.paint_layer("#0c0a08", np.full_like(canvas.y, 0.25))
-        for _ in range(stone_count):
-            canvas.paste_sprite(canvas.select_random(stones), canvas.select_point())
+    sphere = sprites.create_sphere(rng, diameter_px, gradient, gloss, roughness=0.03)
+    x, y = create_grid(sphere.size, -1, 1)
+    calyx_distance = np.hypot(x - rng.uniform(-0.8, 0.8), y - rng.uniform(-0.8, 0.8))
+    fruit = sprites.shade_sprite(
+        sphere, "#1f2408", 1.6 * np.exp(-calyx_distance * diameter_px / 14)
+    )
+    fruit = sprites.scale_sprite(fruit, diameter_px * rng.uniform(0.86, 1), rng.uniform(0.95, 1.1))
+    return sprites.add_drop_shadow(fruit, diameter_px // 10)
 
 
 def _paint_table(canvas: Canvas) -> None:
