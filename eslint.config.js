@@ -1,5 +1,6 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 /** Each layer may import only the layers after it. */
 const LAYERS = [
@@ -19,14 +20,12 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `Imports run one way: ${LAYERS.join(' → ')}.`,
 }));
 
-const pageZones = require('node:fs')
-  .readdirSync(`${__dirname}/src/pages`)
-  .map(page => ({
-    target: `./src/pages/${page}`,
-    from: './src/pages',
-    except: [`./${page}`],
-    message: 'A page imports no other page.',
-  }));
+const pageZones = readdirSync(`${__dirname}/src/pages`).map(page => ({
+  target: `./src/pages/${page}`,
+  from: './src/pages',
+  except: [`./${page}`],
+  message: 'A page imports no other page.',
+}));
 
 const productionZone = {
   target: ['./index.ts', './src', './modules'],

@@ -6,6 +6,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map(platform => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/modules'],
     testMatch: ['**/*.test.ts?(x)'],

@@ -1,0 +1,19 @@
+import type { FetchFunction } from './api/client';
+import type { Database } from './database/types';
+import type { NetworkState } from './device/network';
+import type { ObservableValue } from './device/observableValue';
+import type { SecureStorage } from './device/secureStorage';
+import type { SignInBrowser } from './device/signInBrowser';
+
+/** What an entry point hands to `createApp`. */
+export interface Services {
+  apiUrl: string;
+  fetch: FetchFunction;
+  secureStorage: SecureStorage;
+  openDatabase: (fileName: string) => Promise<Database>;
+  network: ObservableValue<NetworkState>;
+  isScreenReaderEnabled: ObservableValue<boolean>;
+  isTablet: boolean;
+  createRandomId: () => string;
+  signInBrowser: SignInBrowser;
+}

@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { createStore } from 'zustand/vanilla';
+
+import { createAnalytics } from '@/services/analytics';
+import { createApiClient } from '@/services/api/client';
+import { getErrorCode } from '@/services/api/errors';
+import { createQueryClient } from '@/services/api/queryClient';
+import { migrateDatabase } from '@/services/database/migrate';
+import { MIGRATIONS } from '@/services/database/migrations';
+import { createQueryStorage } from '@/services/database/queryStorage';
+import type { ListDescriptor } from '@/services/lists/listDescriptor';
+import type { Services } from '@/services/types';
+
+import { loadSessionStore } from './session';
+import { createSessionActions, type SessionActions } from './sessionActions';
+import { loadSettingsStore } from './settings';
+import { createUnreachableStore } from './unreachable';
+
+export type AppContainer = Awaited<ReturnType<typeof loadAppContainer>>;
+
+/** Builds the app's long-lived objects from what the device has stored. It sends no request. */
+export async function loadAppContainer(services: Services) {
+  const [database, session, settings] = await Promise.all([
+    services.openDatabase('safelight.db'),
+    loadSessionStore(services),
+    loadSettingsStore(services),
+  ]);
+  await migrateDatabase(database, MIGRATIONS);
+
+  const anonymousApi = createApiClient(services.apiUrl, services.fetch);
+  const api = createApiClient(services.apiUrl, services.fetch, {
+    getToken: () => session.getState().session?.token,
+    onUnauthorized: () => void sessionActions.clearSession(),
+  });
+  const analytics = createAnalytics(anonymousApi, settings);
+
+  const queryStorage = createQueryStorage(database);
+  const queryClient = createQueryClient(queryStorage, error =>
+    analytics.trackError(getErrorCode(error) ?? 'storage_failed'),
+  );
+
+  async function clearStoredCaches(): Promise<void> {
+    await Promise.all([queryStorage.clear(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+  }
+
+  const sessionActions: SessionActions = createSessionActions({
+    api,
+    session,
+    settings,
+    clearCaches: () => {
+      queryClient.clear();
+      return clearStoredCaches();
+    },
+  });
+
+  return {
+    services,
+    database,
+    api,
+    anonymousApi,
+    analytics,
+    queryClient,
+    clearStoredCaches,
+    session,
+    sessionActions,
+    settings,
+    isServerUnreachable: createUnreachableStore(api, settings),
+    /** The item that the Viewer shows. The grid of the same list keeps it on screen. */
+    viewerPosition: createStore<{ list: ListDescriptor; index: number } | null>(() => null),
+  };
+}
