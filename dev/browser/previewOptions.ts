@@ -1,0 +1,14 @@
+/** What a browser test sets on `window` before the bundle runs. */
+export interface PreviewOptions {
+  apiUrl?: string;
+  /** Defaults to whether the shorter side of the window is at least 600 px. */
+  isTablet?: boolean;
+  isMetered?: boolean;
+  isScreenReaderEnabled?: boolean;
+}
+
+declare global {
+  interface Window {
+    previewOptions?: PreviewOptions;
+  }
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createStore } from 'zustand/vanilla';
+
+import type { NetworkState } from '@/services/device/network';
+import type { Services } from '@/services/types';
+
+import { browserSecureStorage } from './secureStorage';
+import { createPopupBrowser } from './signInPopup';
+
+const MIN_TABLET_SIDE = 600;
+
+/** The services of the browser preview, with stand-ins for what only a phone has. */
+export function createBrowserServices(defaultApiUrl: string): Services {
+  const {
+    apiUrl = defaultApiUrl,
+    isTablet = Math.min(window.innerWidth, window.innerHeight) >= MIN_TABLET_SIDE,
+    isMetered = false,
+    isScreenReaderEnabled = false,
+  } = window.previewOptions ?? {};
+
+  const network = createStore<NetworkState>(() => ({
+    isOnline: navigator.onLine,
+    isMetered,
+    isLowDataMode: false,
+  }));
+  window.addEventListener('online', () => network.setState({ isOnline: true }));
+  window.addEventListener('offline', () => network.setState({ isOnline: false }));
+
+  return {
+    apiUrl,
+    fetch,
+    secureStorage: browserSecureStorage,
+    openDatabase: openDatabaseAsync,
+    network,
+    isScreenReaderEnabled: createStore(() => isScreenReaderEnabled),
+    isTablet,
+    createRandomId: randomUUID,
+    signInBrowser: createPopupBrowser(),
+  };
+}

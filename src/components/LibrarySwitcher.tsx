@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSelectedLibrary, useSelectLibrary } from '@/hooks/useSelectedLibrary';
+import { tw } from '@/styles/tw';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { LibraryOptions } from './LibraryOptions';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+
+/** The selected library's name, which opens a sheet with the server's other libraries. */
+export function LibrarySwitcher() {
+  const navigation = useAppNavigation();
+  const { server, library } = useSelectedLibrary();
+  const selectLibrary = useSelectLibrary();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${library.title}, switch library`}
+        onPress={() => setIsSheetOpen(true)}
+        style={tw`-my-3 max-w-40 flex-row items-center gap-1 py-3`}
+      >
+        <AppText variant="label" color="secondary" numberOfLines={1} style={tw`shrink`}>
+          {library.title}
+        </AppText>
+        <Icon name="chevron-down" size={14} color="secondary" />
+      </Touchable>
+      {isSheetOpen && (
+        <Sheet
+          title="Libraries"
+          subtitle={`On ${server.name}`}
+          onClosed={() => setIsSheetOpen(false)}
+        >
+          {closeSheet => (
+            <>
+              <LibraryOptions
+                onSelect={nextLibrary =>
+                  closeSheet(() => selectLibrary({ server, library: nextLibrary }))
+                }
+              />
+              <Button
+                label="Change server"
+                variant="secondary"
+                shape="block"
+                onPress={() => closeSheet(() => navigation.navigate('ServerPicker'))}
+                style={tw`mt-3`}
+              />
+            </>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_FORM_WIDTH, PAGE_MARGIN } from '@/constants/layout';
+import { durationsMs } from '@/constants/theme';
+import { tw } from '@/styles/tw';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
+
+const ANIMATION_CONFIG = { duration: durationsMs.sheet };
+
+/** Slides the sheet out, then runs `afterClose`. */
+type CloseSheet = (afterClose?: () => void) => void;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called once the sheet has slid out. The parent then unmounts it. */
+  onClosed: () => void;
+  children: ReactNode | ((closeSheet: CloseSheet) => ReactNode);
+}
+
+/**
+ * A bottom sheet that opens on mount. The native modal around it covers modal screens, receives
+ * Android's back button and confines screen-reader focus.
+ */
+export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void }>();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  const closeSheet: CloseSheet = afterClose => setCloseRequest({ afterClose });
+
+  useEffect(() => {
+    if (closeRequest) {
+      sheetRef.current?.close();
+    }
+  }, [closeRequest]);
+
+  function handleClosed() {
+    onClosed();
+    closeRequest?.afterClose?.();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => closeSheet()}
+    >
+      <GestureHandlerRootView style={tw`flex-1`} onAccessibilityEscape={() => closeSheet()}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={ANIMATION_CONFIG}
+          maxDynamicContentSize={height - insets.top - PAGE_MARGIN}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={[
+            tw`rounded-t-sheet bg-sheet`,
+            { marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) },
+          ]}
+          onClose={handleClosed}
+        >
+          <BottomSheetScrollView stickyHeaderIndices={[0]}>
+            <View style={tw`bg-sheet pb-3 pl-5 pr-4`}>
+              <View style={tw`flex-row items-center gap-3`}>
+                <View style={tw`flex-1`}>
+                  <AppText role="heading" variant="heading" numberOfLines={3}>
+                    {title}
+                  </AppText>
+                  {subtitle !== undefined && (
+                    <AppText variant="label" color="secondary">
+                      {subtitle}
+                    </AppText>
+                  )}
+                </View>
+                <IconButton icon="close" label="Close" onPress={() => closeSheet()} />
+              </View>
+            </View>
+            <View style={[tw`px-5`, { paddingBottom: insets.bottom + PAGE_MARGIN }]}>
+              {typeof children === 'function' ? children(closeSheet) : children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+function Handle() {
+  return <View style={tw`mb-3 mt-2 h-1 w-9 self-center rounded-full bg-track`} />;
+}

@@ -1,0 +1,21 @@
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { MediaList } from '@/hooks/useMediaList';
+
+import { Button } from './Button';
+
+/** Plays `list`. It is hidden when the list is empty or cannot be loaded. */
+export function SlideshowButton({ title, list }: { title: string; list: MediaList }) {
+  const navigation = useAppNavigation();
+
+  if (list.total === 0 || (list.total === undefined && list.error)) {
+    return null;
+  }
+  return (
+    <Button
+      label="Slideshow"
+      icon="play"
+      shape="chip"
+      onPress={() => navigation.navigate('Slideshow', { title, list: list.descriptor })}
+    />
+  );
+}

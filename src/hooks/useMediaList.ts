@@ -1,0 +1,103 @@
+import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import compact from 'lodash/compact';
+import union from 'lodash/union';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { getLibraryQueryKey } from '@/services/api/queryClient';
+import type { MediaItem } from '@/services/api/types';
+import type { ListDescriptor } from '@/services/lists/listDescriptor';
+import {
+  getPageIndex,
+  getRequiredPageIndexes,
+  mergePages,
+  type IndexRange,
+  type LoadedPage,
+} from '@/services/lists/paging';
+
+import { getListQueryKey, getPageQuery } from './pageQuery';
+import { useLibraryContext } from './useSelectedLibrary';
+
+export interface MediaList {
+  descriptor: ListDescriptor;
+  /** The length of the whole list, folders included. Undefined until a page has loaded. */
+  total: number | undefined;
+  /** The list's first `folderCount` items are folders. */
+  folderCount: number;
+  /** Changes when the library's content does. */
+  revision: string | undefined;
+  /** The error of a failed page request, also when a cached copy of that page is shown. */
+  error: Error | undefined;
+  getItem: (index: number) => MediaItem | undefined;
+  /** Returns true when the page of `index` failed and has no cached copy. */
+  hasFailed: (index: number) => boolean;
+  /** Loads the pages that cover `range` and its margin. Stable while `total` is. */
+  loadRange: (range: IndexRange) => void;
+  retryFailedPages: () => void;
+  /** Refetches this list and the library's other queries on screen. */
+  refresh: () => Promise<unknown>;
+}
+
+/**
+ * Gives random access to a list of any length. `descriptor` must be memoized. The first page stays
+ * loaded, so `total` is known wherever the range jumps to.
+ */
+export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): MediaList {
+  const context = useLibraryContext();
+  const queryClient = useQueryClient();
+  const [pageIndexes, setPageIndexes] = useState(() => union([0, getPageIndex(initialIndex)]));
+
+  const { merged, failures, error } = useQueries({
+    queries: pageIndexes.map(pageIndex => getPageQuery(context, descriptor, pageIndex)),
+    combine: combineResults,
+  });
+  const total = merged?.total;
+
+  const loadRange = useCallback(
+    (range: IndexRange) => {
+      if (total !== undefined) {
+        const required = union([0], getRequiredPageIndexes(range, total));
+        setPageIndexes(current => (shallow(current, required) ? current : required));
+      }
+    },
+    [total],
+  );
+
+  useEffect(() => {
+    for (const pageIndex of merged?.outdatedPageIndexes ?? []) {
+      void queryClient.refetchQueries({
+        queryKey: getPageQuery(context, descriptor, pageIndex).queryKey,
+        predicate: ({ state }) => state.status === 'success' && state.fetchStatus === 'idle',
+      });
+    }
+  }, [merged, queryClient, context, descriptor]);
+
+  return useMemo(() => {
+    const queryKey = getListQueryKey(context, descriptor);
+    return {
+      descriptor,
+      total: merged?.total,
+      folderCount: merged?.folderCount ?? 0,
+      revision: merged?.revision,
+      error,
+      getItem: index => merged?.itemsByIndex.get(index),
+      hasFailed: index => failures[pageIndexes.indexOf(getPageIndex(index))] ?? false,
+      loadRange,
+      retryFailedPages: () =>
+        void queryClient.refetchQueries({
+          queryKey,
+          type: 'active',
+          predicate: ({ state }) => state.status === 'error',
+        }),
+      refresh: () => queryClient.invalidateQueries({ queryKey: getLibraryQueryKey(context.scope) }),
+    };
+  }, [context, descriptor, merged, error, failures, pageIndexes, loadRange, queryClient]);
+}
+
+function combineResults(results: UseQueryResult<LoadedPage>[]) {
+  return {
+    merged: mergePages(compact(results.map(result => result.data))),
+    failures: results.map(result => result.isLoadingError),
+    error: results.find(result => result.isError)?.error,
+  };
+}
