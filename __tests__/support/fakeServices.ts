@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+
+import type { NetworkState } from '@/services/device/network';
+import type { SecureStorage } from '@/services/device/secureStorage';
+import type { SignInBrowser } from '@/services/device/signInBrowser';
+import type { Services } from '@/services/types';
+
+import { createEmptyDatabase } from './database';
+import type { FakeBackend } from './fakeBackend';
+
+export class FakeSecureStorage implements SecureStorage {
+  readonly values = new Map<string, string>();
+  getItem = async (key: string) => this.values.get(key) ?? null;
+  setItem = async (key: string, value: string) => void this.values.set(key, value);
+  removeItem = async (key: string) => void this.values.delete(key);
+}
+
+export class FakeSignInBrowser implements SignInBrowser {
+  openUrl: string | null = null;
+  private closed = Promise.withResolvers<void>();
+
+  open = (url: string) => {
+    this.openUrl = url;
+    this.closed = Promise.withResolvers();
+    return this.closed.promise;
+  };
+
+  close = () => {
+    this.openUrl = null;
+    this.closed.resolve();
+  };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One device. Its storage outlives an app instance, so passing it again simulates a restart. */
+export function createFakeServices(backend: FakeBackend, { isTablet = false } = {}) {
+  const database = createEmptyDatabase();
+  const network = createStore<NetworkState>(() => ({
+    isOnline: true,
+    isMetered: false,
+    isLowDataMode: false,
+  }));
+
+  const services = {
+    apiUrl: 'https://backend.test',
+    fetch: (request, init) =>
+      network.getState().isOnline
+        ? backend.fetch(request, init)
+        : Promise.reject(new TypeError('Network request failed')),
+    secureStorage: new FakeSecureStorage(),
+    openDatabase: async () => database,
+    network,
+    isScreenReaderEnabled: createStore(() => false),
+    isTablet,
+    createRandomId: randomUUID,
+    signInBrowser: new FakeSignInBrowser(),
+  } satisfies Services;
+
+  return { ...services, database };
+}
