@@ -1,16 +1,14 @@
 """The API's token: a JWT that carries the Plex account token encrypted, so no server stores it."""
 
-import base64
 import time
 from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
-from cryptography.fernet import Fernet
 from pydantic import SecretStr
 
 from safelight.errors import ApiError, ErrorCode
-from safelight.keys import SIGNING_ALGORITHM, derive_key
+from safelight.keys import derive_cipher, derive_signing_key
 from safelight.plex.account_models import PlexCredentials
 
 TOKEN_LIFETIME = timedelta(days=180)
@@ -34,8 +32,8 @@ class DecodedToken:
 
 class TokenCodec:
     def __init__(self, secret_key: SecretStr) -> None:
-        self._signing_key = derive_key(secret_key, "token-signing")
-        self._cipher = Fernet(base64.urlsafe_b64encode(derive_key(secret_key, "token-encryption")))
+        self._signing_key = derive_signing_key(secret_key, "token")
+        self._cipher = derive_cipher(secret_key, "token")
 
     def encode_token(self, session: Session, lifetime: timedelta = TOKEN_LIFETIME) -> str:
         claims = {
@@ -46,11 +44,11 @@ class TokenCodec:
             "client_id": session.plex_credentials.client_id,
             "plex_token": self._cipher.encrypt(session.plex_credentials.token.encode()).decode(),
         }
-        return jwt.encode(claims, self._signing_key, SIGNING_ALGORITHM)
+        return jwt.encode(claims, self._signing_key)
 
     def decode_token(self, token: str) -> DecodedToken:
         try:
-            claims = jwt.decode(token, self._signing_key, [SIGNING_ALGORITHM])
+            claims = jwt.decode(token, self._signing_key)
         except jwt.InvalidTokenError:
             raise ApiError(ErrorCode.UNAUTHORIZED, "The token is invalid or expired.") from None
         plex_token = self._cipher.decrypt(claims["plex_token"]).decode()

@@ -1,7 +1,6 @@
 """The choice among a server's local, remote and relay connections."""
 
 import asyncio
-import time
 from itertools import groupby, islice
 from typing import Any
 
@@ -27,7 +26,7 @@ class ConnectionSelector:
         """Return as soon as one connection works, while better ones are still being probed."""
         if self._probe_task is None or (self._probe_task.done() and self._needs_probes()):
             self._first_endpoint = asyncio.Future()
-            self._probe_time = time.monotonic()
+            self._probe_time = asyncio.get_running_loop().time()
             self._probe_task = asyncio.create_task(self._probe_connections(resource))
         if self.endpoint:
             return self.endpoint
@@ -50,7 +49,7 @@ class ConnectionSelector:
     def _needs_probes(self) -> bool:
         if self.endpoint is None:
             return True
-        elapsed_seconds = time.monotonic() - self._probe_time
+        elapsed_seconds = asyncio.get_running_loop().time() - self._probe_time
         return self.endpoint.connection.relay and elapsed_seconds > RELAY_REPROBE_INTERVAL_SECONDS
 
     async def _probe_connections(self, resource: Resource) -> None:
