@@ -63,10 +63,10 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Create the app from `settings`, or from the environment when they are omitted."""
     app_settings = settings or Settings()
-    configure_logging()
 
     @asynccontextmanager
     async def run_services(app: FastAPI) -> AsyncIterator[None]:
+        configure_logging()  # Uvicorn may apply its own logging settings after `create_app`.
         async with open_services(app_settings) as services:
             app.state.services = services
             yield
