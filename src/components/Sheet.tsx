@@ -6,6 +6,7 @@ import BottomSheet, {
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, PAGE_MARGIN } from '@/constants/layout';
@@ -24,6 +25,9 @@ type CloseSheet = (afterClose?: () => void) => void;
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** Receives the distance from the top of the window to the sheet, in points. */
+  topPosition?: SharedValue<number>;
+  isBackdropDimmed?: boolean;
   /** Called once the sheet has slid out. The parent then unmounts it. */
   onClosed: () => void;
   children: ReactNode | ((closeSheet: CloseSheet) => ReactNode);
@@ -33,7 +37,14 @@ interface SheetProps {
  * A bottom sheet that opens on mount. The native modal around it covers modal screens, receives
  * Android's back button and confines screen-reader focus.
  */
-export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  topPosition,
+  isBackdropDimmed = true,
+  onClosed,
+  children,
+}: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void }>();
   const { width, height } = useWindowDimensions();
@@ -70,7 +81,8 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
           enablePanDownToClose
           animationConfigs={ANIMATION_CONFIG}
           maxDynamicContentSize={height - insets.top - PAGE_MARGIN}
-          backdropComponent={Backdrop}
+          animatedPosition={topPosition}
+          backdropComponent={isBackdropDimmed ? Backdrop : ClearBackdrop}
           backgroundComponent={null}
           handleComponent={Handle}
           style={[
@@ -116,6 +128,11 @@ function Backdrop(props: BottomSheetBackdropProps) {
       opacity={0.6}
     />
   );
+}
+
+/** Transparent, not hidden: iOS sends no touches to a view with an opacity of 0. */
+function ClearBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} style={[props.style, tw`bg-transparent`]} />;
 }
 
 function Handle() {
