@@ -2,7 +2,6 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useAppContainer } from '@/hooks/useAppContainer';
-import type { Schemas } from '@/services/api/types';
 import type { AppRoutes } from '@/types/navigation';
 
 /** Reports each screen view by its route name alone. Route parameters hold titles. */
@@ -15,7 +14,7 @@ export function useScreenTracking() {
     const route = navigationRef.getCurrentRoute();
     if (route && isScreenName(route.name) && route.key !== trackedRouteKeyRef.current) {
       trackedRouteKeyRef.current = route.key;
-      analytics.trackScreen(route.name);
+      analytics.trackScreen(route.name === 'SearchCollections' ? 'Search' : route.name);
     }
   }
 
@@ -23,6 +22,6 @@ export function useScreenTracking() {
 }
 
 /** A navigator's own route is current until its first screen mounts. */
-function isScreenName(routeName: string): routeName is Schemas['ScreenName'] {
+function isScreenName(routeName: string): routeName is Exclude<keyof AppRoutes, 'Browse'> {
   return routeName !== 'Browse' && !routeName.endsWith('Tab');
 }

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { createStore } from 'zustand/vanilla';
 
 import { createAnalytics } from '@/services/analytics';
@@ -8,6 +7,7 @@ import { createQueryClient } from '@/services/api/queryClient';
 import { migrateDatabase } from '@/services/database/migrate';
 import { MIGRATIONS } from '@/services/database/migrations';
 import { createQueryStorage } from '@/services/database/queryStorage';
+import { clearImageCache } from '@/services/device/imageCache';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import type { Services } from '@/services/types';
 
@@ -40,7 +40,7 @@ export async function loadAppContainer(services: Services) {
   );
 
   async function clearStoredCaches(): Promise<void> {
-    await Promise.all([queryStorage.clear(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+    await Promise.all([queryStorage.clear(), clearImageCache()]);
   }
 
   const sessionActions: SessionActions = createSessionActions({

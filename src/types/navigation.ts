@@ -8,6 +8,7 @@ export type TabStackRoutes = {
   Folders: undefined;
   Timeline: undefined;
   Search: undefined;
+  SearchCollections: { query: string };
   Favorites: undefined;
   Settings: undefined;
   /** `path` runs from the top-level folder to the folder shown. */
