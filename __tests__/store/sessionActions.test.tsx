@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { TOKEN_RENEWAL_AGE_MS } from '@/store/sessionActions';
+import { buildPhoto } from '@tests/support/builders';
+import { advanceTime, setAppState } from '@tests/support/device';
+import { findCell } from '@tests/support/grid';
+import { renderApp } from '@tests/support/renderApp';
+
+async function signOut() {
+  const app = await renderApp({ startAt: 'ServerPicker' });
+  await findCell('Home NAS');
+  await app.user.press(screen.getByRole('button', { name: 'Use another account' }));
+  await screen.findByRole('button', { name: 'Sign in' });
+  return app;
+}
+
+async function activateAfter(durationMs: number) {
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await setAppState('active');
+  await advanceTime(100);
+}
+
+test('signing out revokes the token', async () => {
+  const { backend } = await signOut();
+
+  expect(backend.getRequests('/auth/session')).toMatchObject([
+    { method: 'DELETE', authorization: 'Bearer token-1' },
+  ]);
+});
+
+test('signing out removes the token from the device', async () => {
+  const { services } = await signOut();
+
+  expect(services.secureStorage.values.get('session')).not.toContain('token-1');
+});
+
+test('signing out removes cached pages and images', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+  const { services } = await signOut();
+
+  expect(await services.database.getAllAsync('SELECT key FROM cached_queries', [])).toEqual([]);
+  expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('a 401 returns to Welcome', async () => {
+  const { backend, restartApp } = await renderApp();
+  backend.faults.set('*', 'unauthorized');
+
+  await restartApp();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('an old token is renewed when the app becomes active', async () => {
+  const { services } = await renderApp();
+
+  await activateAfter(TOKEN_RENEWAL_AGE_MS);
+
+  expect(services.secureStorage.values.get('session')).toContain('renewed-token');
+});
+
+test('a recent token is not renewed', async () => {
+  const { backend } = await renderApp();
+
+  await activateAfter(TOKEN_RENEWAL_AGE_MS / 2);
+
+  expect(backend.getRequests('/auth/refresh')).toEqual([]);
+});
+
+test('a failed renewal keeps the session', async () => {
+  const { backend } = await renderApp({ items: [buildPhoto({ title: 'Beach' })] });
+  backend.faults.set('/auth/refresh', 'database_unavailable');
+
+  await activateAfter(TOKEN_RENEWAL_AGE_MS);
+
+  expect(await findCell('Beach')).toBeOnTheScreen();
+});
