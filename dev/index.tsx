@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 
 import { createApp } from '@/App';
 import { createDeviceServices } from '@/services/device';
+import { secureStorage } from '@/services/device/secureStorage';
 
+import { createFakeBilling } from './billing/fakeBilling';
 import { createBrowserServices } from './browser/services';
 
 const BACKEND_PORT = 8000;
@@ -17,6 +19,9 @@ function getBackendUrl(bundleHost: string): string {
 const services =
   Platform.OS === 'web'
     ? createBrowserServices(getBackendUrl(window.location.host))
-    : createDeviceServices(getBackendUrl(Constants.expoConfig?.hostUri ?? 'localhost'));
+    : {
+        ...createDeviceServices(getBackendUrl(Constants.expoConfig?.hostUri ?? 'localhost')),
+        billing: createFakeBilling(secureStorage),
+      };
 
 registerRootComponent(createApp(services));

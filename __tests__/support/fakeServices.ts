@@ -5,9 +5,12 @@ import type { NetworkState } from '@/services/device/network';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import type { SignInBrowser } from '@/services/device/signInBrowser';
 import type { Services } from '@/services/types';
+import { createFakeBilling } from '@dev/billing/fakeBilling';
+import { FakeGallery } from '@dev/gallery/fakeGallery';
 
 import { createEmptyDatabase } from './database';
 import type { FakeBackend } from './fakeBackend';
+import { FakeDownloader } from './fakeDownloader';
 
 export class FakeSecureStorage implements SecureStorage {
   readonly values = new Map<string, string>();
@@ -37,6 +40,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 /** One device. Its storage outlives an app instance, so passing it again simulates a restart. */
 export function createFakeServices(backend: FakeBackend, { isTablet = false } = {}) {
   const database = createEmptyDatabase();
+  const secureStorage = new FakeSecureStorage();
   const network = createStore<NetworkState>(() => ({
     isOnline: true,
     isMetered: false,
@@ -49,13 +53,16 @@ export function createFakeServices(backend: FakeBackend, { isTablet = false } = 
       network.getState().isOnline
         ? backend.fetch(request, init)
         : Promise.reject(new TypeError('Network request failed')),
-    secureStorage: new FakeSecureStorage(),
+    secureStorage,
     openDatabase: async () => database,
     network,
     isScreenReaderEnabled: createStore(() => false),
     isTablet,
     createRandomId: randomUUID,
     signInBrowser: new FakeSignInBrowser(),
+    downloader: new FakeDownloader(),
+    gallery: new FakeGallery(),
+    billing: createFakeBilling(secureStorage),
   } satisfies Services;
 
   return { ...services, database };

@@ -1,3 +1,6 @@
+import type { FakeBilling } from '../billing/fakeBilling';
+import type { FakeGallery } from '../gallery/fakeGallery';
+
 /** What a browser test sets on `window` before the bundle runs. */
 export interface PreviewOptions {
   apiUrl?: string;
@@ -10,5 +13,7 @@ export interface PreviewOptions {
 declare global {
   interface Window {
     previewOptions?: PreviewOptions;
+    /** The fakes that a browser test drives. */
+    preview: { billing: FakeBilling; gallery: FakeGallery };
   }
 }

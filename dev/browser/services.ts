@@ -5,8 +5,11 @@ import { createStore } from 'zustand/vanilla';
 import type { NetworkState } from '@/services/device/network';
 import type { Services } from '@/services/types';
 
+import { browserDownloader } from './downloader';
 import { browserSecureStorage } from './secureStorage';
 import { createPopupBrowser } from './signInPopup';
+import { createFakeBilling } from '../billing/fakeBilling';
+import { FakeGallery } from '../gallery/fakeGallery';
 
 const MIN_TABLET_SIDE = 600;
 
@@ -27,6 +30,8 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   window.addEventListener('online', () => network.setState({ isOnline: true }));
   window.addEventListener('offline', () => network.setState({ isOnline: false }));
 
+  window.preview = { billing: createFakeBilling(browserSecureStorage), gallery: new FakeGallery() };
+
   return {
     apiUrl,
     fetch,
@@ -37,5 +42,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     isTablet,
     createRandomId: randomUUID,
     signInBrowser: createPopupBrowser(),
+    downloader: browserDownloader,
+    ...window.preview,
   };
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { ToastHost } from '@/components/ToastHost';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useEntitlementExpiry } from '@/hooks/useEntitlement';
 import { LibraryPickerPage } from '@/pages/LibraryPicker';
 import { ProPage } from '@/pages/Pro';
 import { ServerPickerPage } from '@/pages/ServerPicker';
@@ -28,6 +29,7 @@ export function Router() {
   const accountUuid = useStore(session, state => state.session?.accountUuid);
   const { navigationRef, trackCurrentScreen } = useScreenTracking();
   useAppLifecycle();
+  useEntitlementExpiry();
 
   return (
     // A new key unmounts every page of the previous session.

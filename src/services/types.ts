@@ -1,5 +1,8 @@
 import type { FetchFunction } from './api/client';
+import type { Billing } from './billing/types';
 import type { Database } from './database/types';
+import type { Downloader } from './device/downloader';
+import type { Gallery } from './device/gallery';
 import type { NetworkState } from './device/network';
 import type { ObservableValue } from './device/observableValue';
 import type { SecureStorage } from './device/secureStorage';
@@ -16,4 +19,7 @@ export interface Services {
   isTablet: boolean;
   createRandomId: () => string;
   signInBrowser: SignInBrowser;
+  downloader: Downloader;
+  gallery: Gallery;
+  billing: Billing;
 }

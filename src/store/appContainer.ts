@@ -9,8 +9,11 @@ import { MIGRATIONS } from '@/services/database/migrations';
 import { createQueryStorage } from '@/services/database/queryStorage';
 import { clearImageCache } from '@/services/device/imageCache';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
+import { loadSaveQueue } from '@/services/saves/saveQueue';
+import { showSaveResults } from '@/services/saves/saveText';
 import type { Services } from '@/services/types';
 
+import { loadEntitlementStore } from './entitlement';
 import { loadSessionStore } from './session';
 import { createSessionActions, type SessionActions } from './sessionActions';
 import { loadSettingsStore } from './settings';
@@ -20,10 +23,11 @@ export type AppContainer = Awaited<ReturnType<typeof loadAppContainer>>;
 
 /** Builds the app's long-lived objects from what the device has stored. It sends no request. */
 export async function loadAppContainer(services: Services) {
-  const [database, session, settings] = await Promise.all([
+  const [database, session, settings, entitlement] = await Promise.all([
     services.openDatabase('safelight.db'),
     loadSessionStore(services),
     loadSettingsStore(services),
+    loadEntitlementStore(services),
   ]);
   await migrateDatabase(database, MIGRATIONS);
 
@@ -53,6 +57,16 @@ export async function loadAppContainer(services: Services) {
     },
   });
 
+  const saveQueue = await loadSaveQueue({
+    services,
+    api,
+    database,
+    analytics,
+    session,
+    isPro: () => entitlement.getState().entitlement.tier !== 'free',
+    onDrained: showSaveResults,
+  });
+
   return {
     services,
     database,
@@ -64,6 +78,8 @@ export async function loadAppContainer(services: Services) {
     session,
     sessionActions,
     settings,
+    entitlement,
+    saveQueue,
     isServerUnreachable: createUnreachableStore(api, settings),
     /** The item that the Viewer shows. The grid of the same list keeps it on screen. */
     viewerPosition: createStore<{ list: ListDescriptor; index: number } | null>(() => null),

@@ -9,10 +9,13 @@ import { tw } from '@/styles/tw';
 import { formatCount } from '@/utils/format';
 
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { useSaveItems } from '../Saves/useSaveItems';
 
 export function SelectionBar() {
-  const { selectedItems, clearSelection } = useStore(useSelectionStore());
+  const selection = useSelectionStore();
+  const { selectedItems, clearSelection } = useStore(selection);
   const favoriteKeys = useFavoriteKeys();
   const changeFavorites = useChangeFavorites();
 
@@ -21,6 +24,13 @@ export function SelectionBar() {
   const title = `${formatCount(items.length)} selected`;
   useAnnouncement(title);
   useBackHandler(clearSelection);
+
+  // Items past the free-save limit stay selected, ready to save after an upgrade.
+  const { saveItems, savePrompt } = useSaveItems(rejectedItems =>
+    selection.setState({
+      selectedItems: new Map(rejectedItems.map(item => [item.ratingKey, item])),
+    }),
+  );
 
   function toggleFavorites() {
     changeFavorites({ items, isFavorite: !areAllFavorites });
@@ -44,6 +54,8 @@ export function SelectionBar() {
         label={areAllFavorites ? 'Remove from favorites' : 'Add to favorites'}
         onPress={toggleFavorites}
       />
+      <Button label="Save" icon="download-outline" shape="chip" onPress={() => saveItems(items)} />
+      {savePrompt}
     </View>
   );
 }

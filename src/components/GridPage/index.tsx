@@ -8,6 +8,7 @@ import { createSelectionStore } from '@/store/selection';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { Page } from '../Page';
 import { SelectionBar } from './SelectionBar';
+import { SavesIndicator } from '../Saves/SavesIndicator';
 
 interface GridPageProps {
   header: ReactNode;
@@ -31,6 +32,7 @@ export function GridPage({ header, subheader, children }: GridPageProps) {
         {subheader}
         <ConnectionBanner />
         {children}
+        <SavesIndicator isFloating />
       </Page>
     </SelectionContext>
   );

@@ -4,7 +4,10 @@ import { isTablet } from 'react-native-device-info';
 
 import { createLowDataMode } from '@modules/low-data-mode';
 
+import { createTrialOnlyBilling } from '../billing/trialOnlyBilling';
 import type { Services } from '../types';
+import { downloader } from './downloader';
+import { gallery } from './gallery';
 import { limitImageCache } from './imageCache';
 import { observeNetwork } from './network';
 import { observeScreenReader } from './screenReader';
@@ -24,5 +27,8 @@ export function createDeviceServices(apiUrl: string): Services {
     isTablet: isTablet(),
     createRandomId: randomUUID,
     signInBrowser,
+    downloader,
+    gallery,
+    billing: createTrialOnlyBilling(secureStorage),
   };
 }
