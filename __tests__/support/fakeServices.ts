@@ -6,11 +6,13 @@ import type { SecureStorage } from '@/services/device/secureStorage';
 import type { SignInBrowser } from '@/services/device/signInBrowser';
 import type { Services } from '@/services/types';
 import { createFakeBilling } from '@dev/billing/fakeBilling';
+import { FakeExternalDisplay } from '@dev/display/fakeExternalDisplay';
 import { FakeGallery } from '@dev/gallery/fakeGallery';
 
 import { createEmptyDatabase } from './database';
 import type { FakeBackend } from './fakeBackend';
 import { FakeDownloader } from './fakeDownloader';
+import { FakeImageDecoder } from './fakeImageDecoder';
 
 export class FakeSecureStorage implements SecureStorage {
   readonly values = new Map<string, string>();
@@ -46,6 +48,9 @@ export function createFakeServices(backend: FakeBackend, { isTablet = false } = 
     isMetered: false,
     isLowDataMode: false,
   }));
+  const imageDecoder = new FakeImageDecoder(
+    () => network.getState().isOnline && !backend.faults.has('*'),
+  );
 
   const services = {
     apiUrl: 'https://backend.test',
@@ -60,10 +65,12 @@ export function createFakeServices(backend: FakeBackend, { isTablet = false } = 
     isTablet,
     createRandomId: randomUUID,
     signInBrowser: new FakeSignInBrowser(),
+    decodeImage: imageDecoder.decodeImage,
+    externalDisplay: new FakeExternalDisplay(imageDecoder.decodeImage),
     downloader: new FakeDownloader(),
     gallery: new FakeGallery(),
     billing: createFakeBilling(secureStorage),
   } satisfies Services;
 
-  return { ...services, database };
+  return { ...services, database, imageDecoder };
 }

@@ -1,4 +1,5 @@
 import type { FakeBilling } from '../billing/fakeBilling';
+import type { FakeExternalDisplay } from '../display/fakeExternalDisplay';
 import type { FakeGallery } from '../gallery/fakeGallery';
 
 /** What a browser test sets on `window` before the bundle runs. */
@@ -14,6 +15,6 @@ declare global {
   interface Window {
     previewOptions?: PreviewOptions;
     /** The fakes that a browser test drives. */
-    preview: { billing: FakeBilling; gallery: FakeGallery };
+    preview: { billing: FakeBilling; gallery: FakeGallery; display: FakeExternalDisplay };
   }
 }

@@ -6,9 +6,11 @@ import type { NetworkState } from '@/services/device/network';
 import type { Services } from '@/services/types';
 
 import { browserDownloader } from './downloader';
+import { decodeBrowserImage } from './imageDecoder';
 import { browserSecureStorage } from './secureStorage';
 import { createPopupBrowser } from './signInPopup';
 import { createFakeBilling } from '../billing/fakeBilling';
+import { FakeExternalDisplay } from '../display/fakeExternalDisplay';
 import { FakeGallery } from '../gallery/fakeGallery';
 
 const MIN_TABLET_SIDE = 600;
@@ -30,7 +32,10 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   window.addEventListener('online', () => network.setState({ isOnline: true }));
   window.addEventListener('offline', () => network.setState({ isOnline: false }));
 
-  window.preview = { billing: createFakeBilling(browserSecureStorage), gallery: new FakeGallery() };
+  const billing = createFakeBilling(browserSecureStorage);
+  const gallery = new FakeGallery();
+  const display = new FakeExternalDisplay(decodeBrowserImage);
+  window.preview = { billing, gallery, display };
 
   return {
     apiUrl,
@@ -43,6 +48,9 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     createRandomId: randomUUID,
     signInBrowser: createPopupBrowser(),
     downloader: browserDownloader,
-    ...window.preview,
+    gallery,
+    billing,
+    decodeImage: decodeBrowserImage,
+    externalDisplay: display,
   };
 }

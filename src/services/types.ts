@@ -1,8 +1,11 @@
+import type { ExternalDisplay } from '@modules/external-display';
+
 import type { FetchFunction } from './api/client';
 import type { Billing } from './billing/types';
 import type { Database } from './database/types';
 import type { Downloader } from './device/downloader';
 import type { Gallery } from './device/gallery';
+import type { DecodeImage } from './device/imageDecoder';
 import type { NetworkState } from './device/network';
 import type { ObservableValue } from './device/observableValue';
 import type { SecureStorage } from './device/secureStorage';
@@ -19,6 +22,8 @@ export interface Services {
   isTablet: boolean;
   createRandomId: () => string;
   signInBrowser: SignInBrowser;
+  decodeImage: DecodeImage;
+  externalDisplay: ExternalDisplay;
   downloader: Downloader;
   gallery: Gallery;
   billing: Billing;

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { isTablet } from 'react-native-device-info';
 
+import { createExternalDisplay } from '@modules/external-display';
 import { createLowDataMode } from '@modules/low-data-mode';
 
 import { createTrialOnlyBilling } from '../billing/trialOnlyBilling';
@@ -9,6 +10,7 @@ import type { Services } from '../types';
 import { downloader } from './downloader';
 import { gallery } from './gallery';
 import { limitImageCache } from './imageCache';
+import { decodeImage } from './imageDecoder';
 import { observeNetwork } from './network';
 import { observeScreenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
@@ -27,6 +29,8 @@ export function createDeviceServices(apiUrl: string): Services {
     isTablet: isTablet(),
     createRandomId: randomUUID,
     signInBrowser,
+    decodeImage,
+    externalDisplay: createExternalDisplay(),
     downloader,
     gallery,
     billing: createTrialOnlyBilling(secureStorage),
