@@ -29,7 +29,11 @@ export function TabStack({ tabName }: { tabName: TabName }) {
           component={FoldersPage}
           getId={({ params }) => params.path.at(-1)?.ratingKey}
         />
-        <Stack.Screen name="Collection" component={CollectionPage} />
+        <Stack.Screen
+          name="Collection"
+          component={CollectionPage}
+          getId={({ params }) => JSON.stringify(params.list)}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -24,8 +24,8 @@ export function WelcomePage() {
         contentContainerStyle={tw`grow justify-evenly gap-5 px-6 py-4`}
       >
         <View style={tw`items-center gap-2`}>
-          <Logo size={Math.min(96, height / 9)} />
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <Logo size={Math.min(84, height / 10)} />
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} style={tw`mt-2`}>
             Safelight
           </AppText>
           <AppText style={tw`text-center text-lg opacity-90`}>

@@ -14,8 +14,8 @@ export const MIGRATIONS = [
      added_at TEXT NOT NULL,
      UNIQUE (account_uuid, server_id, rating_key)
    );
-   CREATE INDEX favorites_by_library ON favorites (account_uuid, server_id, library_key);
-   CREATE TABLE playback_positions (
+   CREATE INDEX favorites_by_library ON favorites (account_uuid, server_id, library_key)`,
+  `CREATE TABLE playback_positions (
      id INTEGER PRIMARY KEY AUTOINCREMENT,
      account_uuid TEXT NOT NULL,
      server_id TEXT NOT NULL,
@@ -27,7 +27,6 @@ export const MIGRATIONS = [
      updated_at TEXT NOT NULL,
      UNIQUE (account_uuid, server_id, rating_key)
    )`,
-   CREATE INDEX favorites_by_library ON favorites (account_uuid, server_id, library_key)`,
   `CREATE TABLE save_jobs (
      id INTEGER PRIMARY KEY,
      account_uuid TEXT NOT NULL,
