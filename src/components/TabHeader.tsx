@@ -9,25 +9,25 @@ import { LibrarySwitcher } from './LibrarySwitcher';
 
 interface TabHeaderProps {
   title: string;
-  /** Shown beside the title, such as an active filter. */
-  accessory?: ReactNode;
+  /** An active filter's control, shown beside the title in place of the library switcher. */
+  filter?: ReactNode;
   /** Actions at the trailing edge. */
   children?: ReactNode;
 }
 
 /** The header of a tab's first page. On tablets the sidebar switches libraries instead. */
-export function TabHeader({ title, accessory, children }: TabHeaderProps) {
+export function TabHeader({ title, filter, children }: TabHeaderProps) {
   const hasSidebar = useHasSidebar();
 
   return (
-    <View style={tw`min-h-18 flex-row flex-wrap items-center gap-x-3 px-4 py-2`}>
+    <View style={tw`min-h-18 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2`}>
       <View style={tw`max-w-full items-start`}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        {!hasSidebar && <LibrarySwitcher />}
+        {!hasSidebar && !filter && <LibrarySwitcher />}
       </View>
-      {accessory}
+      {filter}
       <View style={tw`grow flex-row items-center justify-end gap-2`}>{children}</View>
     </View>
   );

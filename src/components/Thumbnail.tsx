@@ -21,8 +21,8 @@ interface ThumbnailProps {
   path: string | null;
   /** The longer side of the parent view, in points. */
   size: number;
-  /** Shown when there is no `path` or the image fails. */
-  fallbackIcon?: IconName;
+  /** Shown when there is no `path` or the image fails. `null` shows nothing. */
+  fallbackIcon?: IconName | null;
 }
 
 /** Covers its parent view. */
@@ -70,7 +70,7 @@ function RemoteThumbnail({
 }
 
 /** Retries after any query succeeds, as one does on a refresh or a reconnect. */
-function FailedThumbnail({ icon, onRetry }: { icon: IconName; onRetry: () => void }) {
+function FailedThumbnail({ icon, onRetry }: { icon: IconName | null; onRetry: () => void }) {
   const queryClient = useQueryClient();
 
   useEffect(
@@ -86,7 +86,10 @@ function FailedThumbnail({ icon, onRetry }: { icon: IconName; onRetry: () => voi
   return <FallbackIcon name={icon} />;
 }
 
-function FallbackIcon({ name }: { name: IconName }) {
+function FallbackIcon({ name }: { name: IconName | null }) {
+  if (name === null) {
+    return null;
+  }
   return (
     <View style={tw`absolute inset-0 items-center justify-center opacity-50`}>
       <Icon name={name} size={26} color="secondary" />

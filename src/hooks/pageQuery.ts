@@ -23,29 +23,19 @@ export function getListQueryKey({ scope }: LibraryContext, list: ListDescriptor)
 /** One page of any list. Grids, the Viewer and slideshows share pages through this query. */
 export function getPageQuery(context: LibraryContext, list: ListDescriptor, pageIndex: number) {
   const queryKey: QueryKey = [...getListQueryKey(context, list), pageIndex];
-  const start = pageIndex * PAGE_SIZE;
 
   if (isUnpaged(list)) {
     return queryOptions({
       queryKey,
-      async queryFn({ client }): Promise<LoadedPage> {
-        const allItems = await loadUnpagedList(client, context, list);
-        const items = allItems.slice(start, start + PAGE_SIZE);
-        return {
-          items,
-          total: allItems.length,
-          folderCount: 0,
-          revision: '',
-          pageIndex,
-          fetchedAtMs: Date.now(),
-        };
-      },
-      // A slice is a snapshot: it stays unchanged while observed, unless it is invalidated.
+      queryFn: ({ client }) => loadSlice(client, context, list, pageIndex),
+      // A slice stays unchanged while observed, unless it is invalidated.
       staleTime: Infinity,
       gcTime: 0,
+      structuralSharing: false,
     });
   }
 
+  const start = pageIndex * PAGE_SIZE;
   const { api, scope } = context;
   const params = {
     path: { key: scope.libraryKey },
@@ -58,6 +48,18 @@ export function getPageQuery(context: LibraryContext, list: ListDescriptor, page
       return { ...page, pageIndex, fetchedAtMs: Date.now() };
     },
   });
+}
+
+/** Refetches the library's observed queries, then cuts an unpaged `list` from the new data. */
+export async function refreshList(
+  client: QueryClient,
+  context: LibraryContext,
+  list: ListDescriptor,
+): Promise<void> {
+  await client.invalidateQueries({ queryKey: getLibraryQueryKey(context.scope) });
+  if (isUnpaged(list)) {
+    await client.invalidateQueries({ queryKey: getListQueryKey(context, list) });
+  }
 }
 
 function isUnpaged(list: ListDescriptor): list is UnpagedListDescriptor {
@@ -77,6 +79,27 @@ function getListFilter(list: PagedListDescriptor) {
     case 'playlist':
       return { playlist: list.key };
   }
+}
+
+/** Every slice is cut from the first one's snapshot, so a later change never shifts its offsets. */
+async function loadSlice(
+  client: QueryClient,
+  context: LibraryContext,
+  list: UnpagedListDescriptor,
+  pageIndex: number,
+): Promise<LoadedPage> {
+  const firstPage = pageIndex > 0 ? await client.query(getPageQuery(context, list, 0)) : undefined;
+  const snapshot = firstPage?.snapshot ?? (await loadUnpagedList(client, context, list));
+
+  return {
+    items: snapshot.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
+    total: snapshot.length,
+    folderCount: 0,
+    revision: '',
+    pageIndex,
+    fetchedAtMs: Date.now(),
+    snapshot,
+  };
 }
 
 /** Prefers cached data of any age, so indexes match the results that the user saw. */

@@ -1,10 +1,10 @@
 import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import clamp from 'lodash/clamp';
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { getLibraryQueryKey } from '@/services/api/queryClient';
 import type { MediaItem } from '@/services/api/types';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import {
@@ -15,8 +15,13 @@ import {
   type LoadedPage,
 } from '@/services/lists/paging';
 
-import { getListQueryKey, getPageQuery } from './pageQuery';
+import { getListQueryKey, getPageQuery, refreshList } from './pageQuery';
 import { useLibraryContext } from './useSelectedLibrary';
+
+/** During a Plex scan every reply has a new revision, and outdates the pages before it. */
+export const MIN_REFETCH_AGE_MS = 3_000;
+
+const FIRST_PAGE_INDEXES = [0];
 
 export interface MediaList {
   descriptor: ListDescriptor;
@@ -31,7 +36,7 @@ export interface MediaList {
   getItem: (index: number) => MediaItem | undefined;
   /** Returns true when the page of `index` failed and has no cached copy. */
   hasFailed: (index: number) => boolean;
-  /** Loads the pages that cover `range` and its margin. Stable while `total` is. */
+  /** Loads the pages that cover `range` and its margin. Stable while the list and `total` are. */
   loadRange: (range: IndexRange) => void;
   retryFailedPages: () => void;
   /** Refetches this list and the library's other queries on screen. */
@@ -45,7 +50,12 @@ export interface MediaList {
 export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): MediaList {
   const context = useLibraryContext();
   const queryClient = useQueryClient();
-  const [pageIndexes, setPageIndexes] = useState(() => union([0, getPageIndex(initialIndex)]));
+  const [required, setRequired] = useState(() => ({
+    descriptor,
+    pageIndexes: union(FIRST_PAGE_INDEXES, [getPageIndex(initialIndex)]),
+  }));
+  const pageIndexes =
+    required.descriptor === descriptor ? required.pageIndexes : FIRST_PAGE_INDEXES;
 
   const { merged, failures, error } = useQueries({
     queries: pageIndexes.map(pageIndex => getPageQuery(context, descriptor, pageIndex)),
@@ -56,21 +66,34 @@ export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): Medi
   const loadRange = useCallback(
     (range: IndexRange) => {
       if (total !== undefined) {
-        const required = union([0], getRequiredPageIndexes(range, total));
-        setPageIndexes(current => (shallow(current, required) ? current : required));
+        const next = {
+          descriptor,
+          pageIndexes: union(FIRST_PAGE_INDEXES, getRequiredPageIndexes(range, total)),
+        };
+        setRequired(current =>
+          current.descriptor === descriptor && shallow(current.pageIndexes, next.pageIndexes)
+            ? current
+            : next,
+        );
       }
     },
-    [total],
+    [descriptor, total],
   );
 
+  const outdatedPages = merged?.outdatedPages;
   useEffect(() => {
-    for (const pageIndex of merged?.outdatedPageIndexes ?? []) {
+    function refetchPage(pageIndex: number) {
       void queryClient.refetchQueries({
         queryKey: getPageQuery(context, descriptor, pageIndex).queryKey,
         predicate: ({ state }) => state.status === 'success' && state.fetchStatus === 'idle',
       });
     }
-  }, [merged, queryClient, context, descriptor]);
+    const timers = outdatedPages?.map(({ pageIndex, fetchedAtMs }) => {
+      const ageMs = clamp(Date.now() - fetchedAtMs, 0, MIN_REFETCH_AGE_MS);
+      return setTimeout(() => refetchPage(pageIndex), MIN_REFETCH_AGE_MS - ageMs);
+    });
+    return () => timers?.forEach(timer => clearTimeout(timer));
+  }, [outdatedPages, queryClient, context, descriptor]);
 
   return useMemo(() => {
     const queryKey = getListQueryKey(context, descriptor);
@@ -89,7 +112,7 @@ export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): Medi
           type: 'active',
           predicate: ({ state }) => state.status === 'error',
         }),
-      refresh: () => queryClient.invalidateQueries({ queryKey: getLibraryQueryKey(context.scope) }),
+      refresh: () => refreshList(queryClient, context, descriptor),
     };
   }, [context, descriptor, merged, error, failures, pageIndexes, loadRange, queryClient]);
 }

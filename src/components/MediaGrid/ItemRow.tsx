@@ -1,39 +1,38 @@
 import range from 'lodash/range';
 import { memo, type ComponentType } from 'react';
 
-import type { MediaList } from '@/hooks/useMediaList';
 import type { MediaItem } from '@/services/api/types';
 import type { CellKind, CellMetrics } from '@/services/grid/gridLayout';
 
 import { CoverCard } from '../CoverCard';
-import type { MediaTileProps } from '../MediaTile';
+import { MediaTile, type MediaTileProps } from '../MediaTile';
 import { CellRow, PlaceholderCell } from './CellRow';
 
 interface ItemRowProps {
-  list: MediaList;
   kind: CellKind;
+  getItem: (index: number) => MediaItem | undefined;
   firstIndex: number;
   itemCount: number;
   metrics: CellMetrics;
   favoriteKeys: ReadonlySet<string>;
-  Tile: ComponentType<MediaTileProps>;
+  Tile?: ComponentType<MediaTileProps>;
   onOpenItem: (index: number) => void;
   onOpenFolder?: (folder: MediaItem) => void;
 }
 
 export const ItemRow = memo(function ItemRow({
-  list,
   kind,
+  getItem,
   firstIndex,
   itemCount,
   metrics,
   favoriteKeys,
-  Tile,
+  Tile = MediaTile,
   onOpenItem,
   onOpenFolder,
 }: ItemRowProps) {
   function renderCell(index: number) {
-    const item = list.getItem(index);
+    const item = getItem(index);
     if (!item) {
       return <PlaceholderCell key={index} kind={kind} metrics={metrics} />;
     }

@@ -14,7 +14,6 @@ import { VirtualizedList } from 'react-native';
 import { useFavoriteKeys } from '@/hooks/useFavorites';
 import { usePageInsets } from '@/hooks/useLayout';
 import type { MediaList } from '@/hooks/useMediaList';
-import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import type { MediaItem } from '@/services/api/types';
 import {
   createGridLayout,
@@ -24,7 +23,7 @@ import {
 } from '@/services/grid/gridLayout';
 import type { IndexRange } from '@/services/lists/paging';
 
-import { MediaTile, type MediaTileProps } from '../MediaTile';
+import type { MediaTileProps } from '../MediaTile';
 import { PullToRefresh } from '../PullToRefresh';
 import { SectionTitle } from '../SectionTitle';
 import { ThumbnailsPausedContext } from '../Thumbnail';
@@ -33,11 +32,8 @@ import { PinchToResize } from './PinchToResize';
 import { RetryCell } from './RetryCell';
 import { useGridMetrics } from './useGridMetrics';
 import { useGridViewport } from './useGridViewport';
+import { useListWindowSize } from './useListWindowSize';
 import { useViewerLink } from './useViewerLink';
-
-/** The height of the mounted rows, in viewports. Every mounted tile requests its image. */
-const WINDOW_SIZE = 3;
-const WINDOW_SIZE_WITHOUT_PREFETCH = 1.25;
 
 export interface GridHandle {
   scrollToItem: (index: number) => void;
@@ -68,13 +64,13 @@ export function VirtualGrid({
   width,
   isLoadingPaused = false,
   showsScrollIndicator = true,
-  Tile = MediaTile,
+  Tile,
   onOpenFolder,
   onVisibleRangeChange,
 }: VirtualGridProps) {
   const { descriptor, loadRange } = list;
   const isFocused = useIsFocused();
-  const isPrefetchAllowed = useIsPrefetchAllowed();
+  const windowSize = useListWindowSize();
   const bottomInset = usePageInsets().bottom;
   const favoriteKeys = useFavoriteKeys();
 
@@ -108,8 +104,8 @@ export function VirtualGrid({
       }
       return (
         <ItemRow
-          list={list}
           kind={row.kind}
+          getItem={list.getItem}
           firstIndex={row.firstIndex}
           itemCount={row.itemCount}
           metrics={metrics[row.kind]}
@@ -137,7 +133,7 @@ export function VirtualGrid({
           renderItem={renderRow}
           ListHeaderComponent={header?.element}
           initialNumToRender={Math.ceil(viewportHeight / metrics.tile.rowHeight) + 1}
-          windowSize={isPrefetchAllowed ? WINDOW_SIZE : WINDOW_SIZE_WITHOUT_PREFETCH}
+          windowSize={windowSize}
           scrollEventThrottle={16}
           showsVerticalScrollIndicator={showsScrollIndicator}
           contentContainerStyle={{ paddingBottom: bottomInset }}

@@ -9,7 +9,8 @@ import {
 import { shallow } from 'zustand/shallow';
 
 import { usePageInsets } from '@/hooks/useLayout';
-import { getAnchoredOffset, getVisibleRange, type GridLayout } from '@/services/grid/gridLayout';
+import type { GridLayout } from '@/services/grid/gridLayout';
+import { getAnchoredOffset, getVisibleRange } from '@/services/grid/viewport';
 
 /** Tracks which items are visible, and keeps the first of them in place when `layout` changes. */
 export function useGridViewport(layout: GridLayout) {
@@ -41,11 +42,12 @@ export function useGridViewport(layout: GridLayout) {
     trackOffset(offset);
   }
 
-  /** Puts the item's row at the top, below its section's title if it is the first row. */
+  /** Puts the item's row at the top, below the title and the header that directly precede it. */
   function scrollToItem(itemIndex: number) {
     const row = layout.getRowOfItem(itemIndex);
     const rowAbove = layout.getRowAtOffset(row.offset - 1);
-    scrollToOffset(rowAbove.kind === 'title' ? rowAbove.offset : row.offset);
+    const topRow = rowAbove.kind === 'title' ? rowAbove : row;
+    scrollToOffset(row.firstIndex === 0 ? 0 : topRow.offset);
   }
 
   /** Centres the item's row unless it is fully visible. */

@@ -7,20 +7,19 @@ import { MediaGrid } from '@/components/MediaGrid';
 import { SlideshowButton } from '@/components/SlideshowButton';
 import { StackHeader } from '@/components/StackHeader';
 import { useMediaList } from '@/hooks/useMediaList';
-import type { GridSection } from '@/services/grid/gridLayout';
+import { createTileSection } from '@/services/grid/tileSection';
+import { SEARCH_GROUP_TITLES } from '@/services/search/searchText';
 import type { PageProps } from '@/types/navigation';
-import { formatCount } from '@/utils/format';
 
 /** A list without folders: a tag, an album, a day or a group of search results. */
 export function CollectionPage({ route }: PageProps<'Collection'>) {
-  const { title } = route.params;
-  const list = useMediaList(route.params.list);
-  const { total = 0 } = list;
-  const sections = useMemo<GridSection[]>(
-    () => [
-      { cellKind: 'tile', itemCount: total, title: 'Photos and clips', detail: formatCount(total) },
-    ],
-    [total],
+  const { title, list: descriptor } = route.params;
+  const list = useMediaList(descriptor);
+  const sectionTitle =
+    descriptor.kind === 'search' ? SEARCH_GROUP_TITLES[descriptor.group] : undefined;
+  const sections = useMemo(
+    () => [createTileSection(list.total ?? 0, sectionTitle)],
+    [list.total, sectionTitle],
   );
 
   return (
@@ -32,6 +31,8 @@ export function CollectionPage({ route }: PageProps<'Collection'>) {
       }
     >
       <MediaGrid
+        // Navigating to another collection replaces the parameters, and must reset the scroll offset.
+        key={JSON.stringify(descriptor)}
         list={list}
         sections={sections}
         emptyState={

@@ -28,6 +28,27 @@ export async function insertFavorites(
   );
 }
 
+/** Replaces the stored copies that differ from `items`, and returns their number. Adds nothing. */
+export async function updateFavorites(
+  database: Database,
+  { accountUuid, serverId }: LibraryScope,
+  items: MediaItem[],
+): Promise<number> {
+  const { changes } = await database.runAsync(
+    `UPDATE favorites SET item_json = changed.item_json
+     FROM (
+       -- CROSS JOIN fixes the loop order: one index lookup for each item.
+       SELECT stored.id, item.value AS item_json
+       FROM json_each(?) AS item CROSS JOIN favorites AS stored
+       WHERE stored.account_uuid = ? AND stored.server_id = ?
+         AND stored.rating_key = item.value ->> 'ratingKey' AND stored.item_json <> item.value
+     ) AS changed
+     WHERE favorites.id = changed.id`,
+    [JSON.stringify(items), accountUuid, serverId],
+  );
+  return changes;
+}
+
 export async function deleteFavorites(
   database: Database,
   { accountUuid, serverId }: LibraryScope,

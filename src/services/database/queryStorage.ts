@@ -1,7 +1,10 @@
 import type { Database } from './types';
 
-/** About 50,000 items, or 15 MB. */
-export const MAX_CACHED_QUERY_COUNT = 500;
+/** About 60,000 items. A count alone is no bound, because one search can hold 1,500 items. */
+export const MAX_CACHE_BYTES = 20_000_000;
+
+/** Bounds the scan that each write makes. */
+export const MAX_CACHED_QUERY_COUNT = 1_000;
 
 export interface QueryStorage {
   getItem: (key: string) => Promise<string | undefined>;
@@ -28,8 +31,16 @@ export function createQueryStorage(database: Database): QueryStorage {
       ]);
       await database.runAsync(
         `DELETE FROM cached_queries
-         WHERE rowid <= (SELECT rowid FROM cached_queries ORDER BY rowid DESC LIMIT 1 OFFSET ?)`,
-        [MAX_CACHED_QUERY_COUNT],
+         WHERE rowid IN (
+           SELECT rowid FROM (
+             SELECT rowid,
+                    COUNT(*) OVER newest_first AS row_count,
+                    SUM(octet_length(value)) OVER newest_first AS byte_count
+             FROM cached_queries WINDOW newest_first AS (ORDER BY rowid DESC)
+           )
+           WHERE row_count > ? OR byte_count > ?
+         )`,
+        [MAX_CACHED_QUERY_COUNT, MAX_CACHE_BYTES],
       );
     },
     async removeItem(key) {

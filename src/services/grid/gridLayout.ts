@@ -1,14 +1,13 @@
 import clamp from 'lodash/clamp';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
-import type { IndexRange } from '../lists/paging';
-
 export type CellKind = 'card' | 'tile';
 
 /** A run of consecutive list items. Sections cover the list in order. */
 export interface GridSection {
   cellKind: CellKind;
   itemCount: number;
+  /** Identifies the section across layouts. */
   title: string;
   detail?: string;
 }
@@ -41,6 +40,8 @@ export interface GridLayout {
   getRow: (rowIndex: number) => GridRow;
   getRowAtOffset: (offset: number) => GridRow;
   getRowOfItem: (itemIndex: number) => GridRow;
+  /** Returns the index of the first item of the section with that title. */
+  findSectionStart: (title: string) => number | undefined;
 }
 
 /** A title, or a section's cells: rows of equal height. */
@@ -106,38 +107,8 @@ export function createGridLayout(
       const block = findBlockByItem(itemIndex);
       return getBlockRow(block, Math.floor((itemIndex - block.firstIndex) / block.columnCount));
     },
+    findSectionStart: title => blocks.find(block => block.section.title === title)?.firstIndex,
   };
-}
-
-export function getVisibleRange(
-  layout: GridLayout,
-  scrollOffset: number,
-  viewportHeight: number,
-): IndexRange {
-  const firstRow = layout.getRowAtOffset(scrollOffset);
-  const lastRow = layout.getRowAtOffset(scrollOffset + viewportHeight - 1);
-  return {
-    firstIndex: firstRow.firstIndex,
-    lastIndex: Math.max(firstRow.firstIndex, lastRow.firstIndex + lastRow.itemCount - 1),
-  };
-}
-
-/** Returns the offset in `nextLayout` that keeps the first visible item where it was. */
-export function getAnchoredOffset(
-  previousLayout: GridLayout,
-  nextLayout: GridLayout,
-  scrollOffset: number,
-): number {
-  if (scrollOffset <= 0) {
-    return scrollOffset;
-  }
-  const anchorIndex = previousLayout.getRowAtOffset(scrollOffset).firstIndex;
-  const previousRow = previousLayout.getRowOfItem(anchorIndex);
-  const nextRow = nextLayout.getRowOfItem(anchorIndex);
-  // Negative while a title or the header, whose height does not scale, is above the row.
-  const hiddenHeight = scrollOffset - previousRow.offset;
-  const scale = hiddenHeight > 0 ? nextRow.height / previousRow.height : 1;
-  return Math.max(0, nextRow.offset + hiddenHeight * scale);
 }
 
 /** Returns a binary search for the last block whose `property` is at most the given value. */

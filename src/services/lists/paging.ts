@@ -1,4 +1,4 @@
-import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 
 import type { ItemPage, MediaItem } from '../api/types';
@@ -17,6 +17,8 @@ export interface IndexRange {
 export interface LoadedPage extends ItemPage {
   pageIndex: number;
   fetchedAtMs: number;
+  /** The whole list, when it is split into pages on the device. */
+  snapshot?: MediaItem[];
 }
 
 export interface MergedPages {
@@ -25,7 +27,7 @@ export interface MergedPages {
   revision: string;
   itemsByIndex: Map<number, MediaItem>;
   /** Pages fetched before the list last changed. Their offsets may have shifted. */
-  outdatedPageIndexes: number[];
+  outdatedPages: Pick<LoadedPage, 'pageIndex' | 'fetchedAtMs'>[];
 }
 
 export function getPageIndex(itemIndex: number): number {
@@ -45,28 +47,31 @@ export function getRequiredPageIndexes(
 
 /**
  * The most recently fetched page defines the list. An outdated page stays visible until it is
- * refetched, without the items that a current page also holds.
+ * refetched, without the items that a newer page also holds.
  */
 export function mergePages(pages: LoadedPage[]): MergedPages | undefined {
-  const newestPage = maxBy(pages, page => page.fetchedAtMs);
+  const pagesByAge = orderBy(pages, page => page.fetchedAtMs, 'desc');
+  const [newestPage] = pagesByAge;
   if (!newestPage) {
     return undefined;
   }
   const { total, folderCount, revision } = newestPage;
   const isCurrent = (page: LoadedPage) => page.revision === revision && page.total === total;
-  const currentKeys = new Set(
-    pages.filter(isCurrent).flatMap(page => page.items.map(item => item.ratingKey)),
-  );
 
   const itemsByIndex = new Map<number, MediaItem>();
-  for (const page of pages) {
+  const mergedKeys = new Set<string>();
+  for (const page of pagesByAge) {
     page.items.forEach((item, indexInPage) => {
-      if (isCurrent(page) || !currentKeys.has(item.ratingKey)) {
+      // A current page keeps every item, because an album can hold the same one twice.
+      if (isCurrent(page) || !mergedKeys.has(item.ratingKey)) {
         itemsByIndex.set(page.pageIndex * PAGE_SIZE + indexInPage, item);
+        mergedKeys.add(item.ratingKey);
       }
     });
   }
 
-  const outdatedPageIndexes = pages.filter(page => !isCurrent(page)).map(page => page.pageIndex);
-  return { total, folderCount, revision, itemsByIndex, outdatedPageIndexes };
+  const outdatedPages = pages
+    .filter(page => !isCurrent(page))
+    .map(({ pageIndex, fetchedAtMs }) => ({ pageIndex, fetchedAtMs }));
+  return { total, folderCount, revision, itemsByIndex, outdatedPages };
 }

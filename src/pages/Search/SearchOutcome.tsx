@@ -1,0 +1,53 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { GridSkeleton } from '@/components/MediaGrid/GridSkeleton';
+import type { SearchResults } from '@/hooks/useSearch';
+import { useSelectedLibrary } from '@/hooks/useSelectedLibrary';
+import { useUnreachableRedirect } from '@/hooks/useUnreachableRedirect';
+import { isGoneError } from '@/services/api/errors';
+import { quoteQuery } from '@/services/search/searchText';
+
+import { countMatches, ResultGroups } from './ResultGroups';
+
+interface SearchOutcomeProps {
+  search: UseQueryResult<SearchResults>;
+  /** Must be memoized. */
+  onOpenResult: (query: string) => void;
+  onClear: () => void;
+}
+
+/** The results of a search, or its loading, error or empty state. */
+export function SearchOutcome({ search, onOpenResult, onClear }: SearchOutcomeProps) {
+  const { data: results, error, refetch } = search;
+  const { server, library } = useSelectedLibrary();
+  useUnreachableRedirect(error);
+
+  if (error && (!results || isGoneError(error))) {
+    return <ErrorState error={error} server={server} onRetry={refetch} />;
+  }
+  if (!results) {
+    return <GridSkeleton cellKind="tile" />;
+  }
+  if (countMatches(results) === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No matches"
+        message={`Nothing in ${library.title} matches ${quoteQuery(results.query)}. Check the spelling or try fewer words.`}
+      >
+        <Button label="Clear search" variant="secondary" onPress={onClear} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ResultGroups
+      key={results.query}
+      results={results}
+      onOpenResult={onOpenResult}
+      onRefresh={refetch}
+    />
+  );
+}

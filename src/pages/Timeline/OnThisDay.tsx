@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+import { LinearGradient } from 'expo-linear-gradient';
+
+import { AppText } from '@/components/AppText';
+import { Carousel } from '@/components/Carousel';
+import { Thumbnail } from '@/components/Thumbnail';
+import { Touchable } from '@/components/Touchable';
+import { palette } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { Schemas } from '@/services/api/types';
+import { tw } from '@/styles/tw';
+import { formatDate, formatQuantity } from '@/utils/format';
+
+const CARD_WIDTH = 132;
+
+type Anniversary = Schemas['OnThisDayEntry'];
+
+export function OnThisDay({ anniversaries }: { anniversaries: Anniversary[] }) {
+  return (
+    <Carousel title="On this day">
+      {anniversaries.map(anniversary => (
+        <AnniversaryCard key={anniversary.date} {...anniversary} />
+      ))}
+    </Carousel>
+  );
+}
+
+function AnniversaryCard({ date, count, cover }: Anniversary) {
+  const navigation = useAppNavigation();
+  const age = `${formatQuantity(dayjs().year() - dayjs(date).year(), 'year')} ago`;
+  const title = formatDate(date);
+
+  return (
+    <Touchable
+      aria-label={`${age}: ${formatQuantity(count, 'item')} from ${title}`}
+      onPress={() => navigation.navigate('Collection', { title, list: { kind: 'day', date } })}
+      style={[tw`justify-end overflow-hidden rounded-card bg-card`, { width: CARD_WIDTH }]}
+    >
+      <Thumbnail path={cover.thumbPath} size={CARD_WIDTH} />
+      <LinearGradient
+        colors={['transparent', palette.scrim]}
+        locations={[0, 0.7]}
+        style={tw`px-2.5 pb-2 pt-7`}
+      >
+        <AppText variant="label" isBold numberOfLines={1} adjustsFontSizeToFit>
+          {age}
+        </AppText>
+      </LinearGradient>
+    </Touchable>
+  );
+}

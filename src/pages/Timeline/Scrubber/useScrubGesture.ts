@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { clamp, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { playSelectionHaptic } from '@/services/device/haptics';
+import type { TimelineMonth } from '@/services/timeline/months';
+
+/** A finger that stays on one month this long is resting, not scrubbing. */
+export const SCRUB_IDLE_TIMEOUT_MS = 500;
+
+/** A shorter movement is a tap on a year. */
+const MIN_DRAG_DISTANCE = 8;
+
+interface ScrubOptions {
+  railHeight: number;
+  /** `y` is measured from the top of the rail. */
+  findMonth: (y: number) => TimelineMonth | undefined;
+  onSelectMonth: (month: TimelineMonth) => void;
+  onScrubbingChange: (isScrubbing: boolean) => void;
+}
+
+export function useScrubGesture({
+  railHeight,
+  findMonth,
+  onSelectMonth,
+  onScrubbingChange,
+}: ScrubOptions) {
+  const touchY = useSharedValue(0);
+  const [touchedMonth, setTouchedMonth] = useState<TimelineMonth>();
+  const scheduleIdle = useDebouncedCallback(() => onScrubbingChange(false), SCRUB_IDLE_TIMEOUT_MS);
+
+  function moveTouch(y: number) {
+    const month = findMonth(y);
+    if (month && month !== touchedMonth) {
+      setTouchedMonth(month);
+      onScrubbingChange(true);
+      scheduleIdle();
+      onSelectMonth(month);
+      playSelectionHaptic();
+    }
+  }
+
+  function endTouch() {
+    setTouchedMonth(undefined);
+    scheduleIdle.cancel();
+    onScrubbingChange(false);
+  }
+
+  const trackTouch = ({ y }: { y: number }) => {
+    'worklet';
+    touchY.set(clamp(y, 0, railHeight));
+    scheduleOnRN(moveTouch, y);
+  };
+
+  const gesture = usePanGesture({
+    testID: 'scrubber-pan',
+    activeOffsetY: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE],
+    onActivate: trackTouch,
+    onUpdate: trackTouch,
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(endTouch);
+    },
+  });
+
+  return { gesture, touchY, touchedMonth };
+}
