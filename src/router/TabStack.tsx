@@ -5,6 +5,7 @@ import { CollectionPage } from '@/pages/Collection';
 import { FavoritesPage } from '@/pages/Favorites';
 import { FoldersPage } from '@/pages/Folders';
 import { SearchPage } from '@/pages/Search';
+import { SearchCollectionsPage } from '@/pages/Search/SearchCollectionsPage';
 import { SettingsPage } from '@/pages/Settings';
 import { TimelinePage } from '@/pages/Timeline';
 import type { TabName, TabStackRoutes } from '@/types/navigation';
@@ -22,6 +23,7 @@ export function TabStack({ tabName }: { tabName: TabName }) {
         <Stack.Screen name="Folders" component={FoldersPage} />
         <Stack.Screen name="Timeline" component={TimelinePage} />
         <Stack.Screen name="Search" component={SearchPage} />
+        <Stack.Screen name="SearchCollections" component={SearchCollectionsPage} />
         <Stack.Screen name="Favorites" component={FavoritesPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen
