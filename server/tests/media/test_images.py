@@ -179,3 +179,11 @@ async def test_fallbacks_share_one_deadline(client, plex, add_item, build_photo,
     plex.faults.remove(fallback.id)
 
     assert get_error(await request) == (504, "upstream_timeout")
+
+
+async def test_large_original_is_relayed_whole(client, add_item, build_photo, tmp_path):
+    source = create_photo(tmp_path / "a.jpg").source
+    source.write_bytes(source.read_bytes() + bytes(5_000_000))
+    photo = add_item(build_photo("A", source=source, conversion_fails=True))
+
+    assert (await get_photo(client, photo, 480)).content == source.read_bytes()

@@ -99,3 +99,8 @@ def test_connection_keeps_only_its_scheme_host_and_port():
 @given(st.text() | st.text().map("https://{}".format) | st.text("htps:/[]@.1%"))
 def test_any_connection_uri_leaves_the_server_listed(uri):
     assert len(parse_servers([SERVER_ROW | {"connections": [{"uri": uri}]}])) == 1
+
+
+def test_reply_with_too_many_values_is_not_parsed():
+    with pytest.raises(ApiError, match="exceeds 200000 values"):
+        parse_rows([{}] * 100_001)

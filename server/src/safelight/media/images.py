@@ -1,16 +1,14 @@
-"""Image sizes, the thumbnail queue, and the fallbacks for a photo that Plex cannot convert."""
+"""Image sizes and the thumbnail queue."""
 
-import io
 from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 
-from PIL.JpegImagePlugin import JpegImageFile
-from PIL.PngImagePlugin import PngImageFile
-
-from safelight.errors import ApiError, ClientDisconnectedError, ErrorCode
-from safelight.plex.images import Image, ImageOptions, convert_image, read_original_image
+from safelight.errors import ApiError, ClientDisconnectedError
+from safelight.media.image_fallback import find_fallback, is_image_refusal
+from safelight.plex.images import Image, ImageOptions, convert_image
 from safelight.plex.media_paths import is_part_path
-from safelight.plex.server import PlexServer, PlexStatusError
+from safelight.plex.server import PlexServer
+from safelight.plex.streams import MediaStream
 
 # Few distinct sizes let Plex's conversion cache serve every device.
 WIDTH_STEPS = (120, 240, 360, 480, 720, 1080, 1440, 2160, 2880, 4096)
@@ -22,7 +20,7 @@ PHOTO_QUALITY = 85
 
 
 class ImageResult(NamedTuple):
-    image: Image
+    image: Image | MediaStream
     is_fallback: bool = False
 
 
@@ -62,47 +60,9 @@ async def _get_photo(
     try:
         return ImageResult(await convert_image(server, part_path, options))
     except ApiError as error:
-        if not _is_image_refusal(error):
+        if not is_image_refusal(error):
             raise
-        fallback = await _find_fallback(server, part_path, thumb_path, options)
+        fallback = await find_fallback(server, part_path, thumb_path, options)
         if fallback is None:
             raise
         return ImageResult(fallback, is_fallback=True)
-
-
-async def _find_fallback(
-    server: PlexServer, part_path: str, thumb_path: str | None, options: ImageOptions
-) -> Image | None:
-    """Prefer a full-size thumbnail, then a JPEG or PNG original, then a smaller thumbnail."""
-    thumbnail = None
-    if thumb_path:
-        thumbnail = await _read_optional_image(convert_image(server, thumb_path, options))
-    if thumbnail:
-        width, height = _read_dimensions(thumbnail)
-        if width >= options.width or height >= options.height:
-            return thumbnail
-    original = await _read_optional_image(read_original_image(server, part_path))
-    return original if original and all(_read_dimensions(original)) else thumbnail
-
-
-async def _read_optional_image(image: Awaitable[Image]) -> Image | None:
-    try:
-        return await image
-    except ApiError as error:
-        if _is_image_refusal(error):
-            return None
-        raise
-
-
-def _is_image_refusal(error: ApiError) -> bool:
-    """False for a timeout or a lost connection, which is retried instead of degraded."""
-    return isinstance(error, PlexStatusError) or error.code is ErrorCode.CONVERSION_FAILED
-
-
-def _read_dimensions(image: Image) -> tuple[int, int]:
-    """Return the width and height from the header, or zeros if it is corrupt."""
-    file_class = PngImageFile if image.media_type == "image/png" else JpegImageFile
-    try:
-        return file_class(io.BytesIO(image.content)).size
-    except (SyntaxError, ValueError, OSError):
-        return 0, 0

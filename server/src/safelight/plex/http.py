@@ -14,6 +14,7 @@ from safelight.errors import ApiError, ErrorCode
 PRODUCT_NAME = "Safelight"
 MAX_CONNECTIONS_PER_HOST = 256
 MAX_REPLY_BYTES = 8 * 1024 * 1024
+MAX_REPLY_VALUES = 200_000
 READ_BUFFER_BYTES = 512 * 1024
 # Plex may compress even images, which would invalidate their Content-Length.
 UNCOMPRESSED_HEADERS = {"Accept-Encoding": "identity"}
@@ -70,6 +71,10 @@ async def read_text(response: aiohttp.ClientResponse) -> str:
 
 
 def parse_reply(text: str, model: type[ModelT]) -> ModelT:
+    # Parsing costs memory per value, not per byte: a few MiB of `{},` take hundreds.
+    if sum(map(text.count, "{[,")) > MAX_REPLY_VALUES:
+        message = f"Plex's reply exceeds {MAX_REPLY_VALUES} values."
+        raise ApiError(ErrorCode.UPSTREAM_FAILED, message)
     try:
         return model.model_validate_json(text)
     except ValidationError:

@@ -1,6 +1,5 @@
-"""Reading converted and original images. Call these within `PlexServer.enforce_deadline`."""
+"""Plex's image converter."""
 
-import asyncio
 from dataclasses import dataclass
 
 from safelight.errors import ApiError, ErrorCode
@@ -9,7 +8,7 @@ from safelight.plex.http import UNCOMPRESSED_HEADERS, read_body
 from safelight.plex.server import PlexServer, PlexStatusError
 
 MAX_IMAGE_BYTES = 30 * 1024 * 1024
-SIGNATURE_LENGTH = 3
+SIGNATURE_BYTES = 3
 MEDIA_TYPE_BY_SIGNATURE = {b"\xff\xd8\xff": "image/jpeg", b"\x89PN": "image/png"}
 
 
@@ -28,7 +27,13 @@ class ImageOptions:
     quality: int
 
 
+def detect_media_type(content: bytes) -> str | None:
+    """Recognize a JPEG or a PNG. Plex's Content-Type is unreliable: it labels both `image/jpeg`."""
+    return MEDIA_TYPE_BY_SIGNATURE.get(content[:SIGNATURE_BYTES])
+
+
 async def convert_image(server: PlexServer, path: str, options: ImageOptions) -> Image:
+    """Convert the thumbnail or part at `path`. Call it within `PlexServer.enforce_deadline`."""
     parameters: Parameters = {
         "url": path,
         "width": options.width,
@@ -38,31 +43,17 @@ async def convert_image(server: PlexServer, path: str, options: ImageOptions) ->
         "format": "jpeg",
         "quality": options.quality,
     }
-    return await _read_image(server, "/photo/:/transcode", parameters)
-
-
-async def read_original_image(server: PlexServer, part_path: str) -> Image:
-    return await _read_image(server, part_path, {})
-
-
-async def _read_image(server: PlexServer, path: str, parameters: Parameters) -> Image:
-    """Raise `conversion_failed` unless the body is a JPEG or PNG of at most `MAX_IMAGE_BYTES`."""
     try:
-        response = await server.open_response(path, parameters, UNCOMPRESSED_HEADERS)
+        response = await server.open_response(
+            "/photo/:/transcode", parameters, UNCOMPRESSED_HEADERS
+        )
     except PlexStatusError as error:
         if error.is_unsupported_query:
             raise ApiError(ErrorCode.CONVERSION_FAILED, error.message) from None
         raise
     async with response:
-        try:
-            signature = await response.content.readexactly(SIGNATURE_LENGTH)
-        except asyncio.IncompleteReadError as error:
-            signature = error.partial
-        # Plex's Content-Type is unreliable: it labels PNGs `image/jpeg`.
-        media_type = MEDIA_TYPE_BY_SIGNATURE.get(signature)
-        if media_type is None or (response.content_length or 0) > MAX_IMAGE_BYTES:
-            raise ApiError(
-                ErrorCode.CONVERSION_FAILED,
-                f"Plex sent no JPEG or PNG of at most {MAX_IMAGE_BYTES} bytes.",
-            )
-        return Image(signature + await read_body(response, MAX_IMAGE_BYTES), media_type)
+        content = await read_body(response, MAX_IMAGE_BYTES)
+    media_type = detect_media_type(content)
+    if media_type is None:
+        raise ApiError(ErrorCode.CONVERSION_FAILED, "Plex's reply is not a JPEG or PNG.")
+    return Image(content, media_type)

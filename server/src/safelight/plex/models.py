@@ -20,7 +20,6 @@ from pydantic.alias_generators import to_camel
 from safelight.plex.media_paths import PART_PATH_PATTERN, THUMB_PATH_PATTERN
 from safelight.schemas import PlexKey
 
-MAX_ROWS_PER_REPLY = 50_000
 TRANSPOSING_EXIF_ORIENTATIONS = {5, 6, 7, 8}
 
 T = TypeVar("T")
@@ -160,14 +159,10 @@ class Listing(PlexModel, Generic[T]):
         default=None, validation_alias=build_container_alias("librarySectionID")
     )
     directory_rows: list[Lenient[T]] = Field(
-        default=[],
-        max_length=MAX_ROWS_PER_REPLY,
-        validation_alias=build_container_alias("Directory"),
+        default=[], validation_alias=build_container_alias("Directory")
     )
     metadata_rows: list[Lenient[T]] = Field(
-        default=[],
-        max_length=MAX_ROWS_PER_REPLY,
-        validation_alias=build_container_alias("Metadata"),
+        default=[], validation_alias=build_container_alias("Metadata")
     )
 
     @property

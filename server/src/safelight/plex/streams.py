@@ -55,20 +55,31 @@ class MediaStream:
         if "Content-Encoding" in response.headers:  # aiohttp decompresses the body.
             self.headers.pop("Content-Length", None)
         self._response = response
+        self._peeked = b""
 
     def __aiter__(self) -> Self:
         return self
 
     async def __anext__(self) -> bytes:
-        with translate_http_errors():
-            chunk = await self._response.content.readany()
+        chunk = self._peeked or await self._read_chunk()
+        self._peeked = b""
         if not chunk:
             raise StopAsyncIteration
         return chunk
 
+    async def peek(self, min_bytes: int) -> bytes:
+        """Return at least `min_bytes`, or the whole body, without consuming them."""
+        while len(self._peeked) < min_bytes and (chunk := await self._read_chunk()):
+            self._peeked += chunk
+        return self._peeked
+
     def close(self) -> None:
         """Return the connection to the pool, or close it if the body is unfinished."""
         self._response.release()
+
+    async def _read_chunk(self) -> bytes:
+        with translate_http_errors():
+            return await self._response.content.readany()
 
 
 def select_forwarded_headers(plex_headers: Mapping[str, str]) -> dict[str, str]:
