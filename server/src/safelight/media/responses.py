@@ -7,7 +7,13 @@ from fastapi.responses import Response, StreamingResponse
 from starlette.types import Receive, Scope, Send
 
 from safelight.errors import ApiError
+from safelight.media.images import ImageResult
 from safelight.plex.streams import MediaStream
+
+FINAL_IMAGE_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    "Vary": "Authorization",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -38,3 +44,10 @@ class ProxyResponse(StreamingResponse):
             logger.warning("A stream was interrupted: %s", error.code)
         finally:
             self._stream.close()
+
+
+def build_image_response(result: ImageResult) -> Response:
+    if isinstance(result.image, MediaStream):
+        return ProxyResponse(result.image)
+    headers = None if result.is_fallback else FINAL_IMAGE_HEADERS
+    return Response(result.image.content, media_type=result.image.media_type, headers=headers)

@@ -5,13 +5,8 @@ from fastapi import APIRouter, Header, Query, Request, Response
 from safelight.dependencies import PlexServerDep
 from safelight.errors import PLEX_SERVER_ERROR_CODES, ErrorCode, describe_errors
 from safelight.media import images, originals
-from safelight.media.responses import ProxyResponse, describe_content
+from safelight.media.responses import ProxyResponse, build_image_response, describe_content
 from safelight.plex.media_paths import IMAGE_PATH_PATTERN, PART_PATH_PATTERN, THUMB_PATH_PATTERN
-
-FINAL_IMAGE_HEADERS = {
-    "Cache-Control": "private, max-age=31536000, immutable",
-    "Vary": "Authorization",
-}
 
 ImagePathQuery = Annotated[
     str,
@@ -60,11 +55,8 @@ async def get_image(
     thumb_path: FallbackPathQuery = None,
 ) -> Response:
     """Return a converted JPEG or, with `Cache-Control: no-store`, the best fallback."""
-    image, is_fallback = await images.get_image(
-        server, path, width, thumb_path, request.is_disconnected
-    )
-    headers = None if is_fallback else FINAL_IMAGE_HEADERS
-    return Response(image.content, media_type=image.media_type, headers=headers)
+    result = await images.get_image(server, path, width, thumb_path, request.is_disconnected)
+    return build_image_response(result)
 
 
 @router.get(
