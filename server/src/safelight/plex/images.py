@@ -48,7 +48,7 @@ async def convert_image(server: PlexServer, path: str, options: ImageOptions) ->
             "/photo/:/transcode", parameters, UNCOMPRESSED_HEADERS
         )
     except PlexStatusError as error:
-        if error.is_unsupported_query:
+        if error.is_unprocessable:
             raise ApiError(ErrorCode.CONVERSION_FAILED, error.message) from None
         raise
     async with response:

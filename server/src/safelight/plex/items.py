@@ -57,7 +57,7 @@ async def _fetch_slice(server: PlexServer, query: ItemQuery, start: int, size: i
     try:
         listing = await server.fetch_model(query.path, parameters, Listing[Item])
     except PlexStatusError as error:
-        if query.is_optional and error.is_unsupported_query:
+        if query.is_optional and error.is_unprocessable:
             return ItemSlice(0, [])
         raise
     if listing.total_size is None:  # Plex ignored the paging and sent the whole list.

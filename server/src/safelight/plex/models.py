@@ -141,6 +141,7 @@ class FilterValue(PlexModel):
 
 class Playlist(PlexModel):
     rating_key: PlexKey
+    playlist_type: Literal["photo"]
     title: str = ""
 
 

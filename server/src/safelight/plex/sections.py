@@ -71,6 +71,6 @@ async def _list_optional_rows(
     try:
         return (await server.fetch_model(path, parameters, model)).valid_rows
     except PlexStatusError as error:
-        if error.is_unsupported_query:
+        if error.is_unprocessable:
             return []
         raise

@@ -37,7 +37,8 @@ class PlexStatusError(ApiError):
         self.plex_headers = response.headers
 
     @property
-    def is_unsupported_query(self) -> bool:
+    def is_unprocessable(self) -> bool:
+        """Plex answers 400 or 500 to an unsupported query and to an undecodable file."""
         return self.plex_status in {HTTPStatus.BAD_REQUEST, HTTPStatus.INTERNAL_SERVER_ERROR}
 
 
