@@ -31,6 +31,8 @@ type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 export interface FakeBilling extends Billing {
   /** How the next requests end. */
   outcome: StoreApi<BillingOutcome>;
+  /** Returns the last plan that was bought, if any. */
+  getPurchase: () => Promise<Entitlement | null>;
 }
 
 /** A store that charges nothing. `storage` holds its record of the purchase, for `restore`. */
@@ -59,8 +61,13 @@ export function createFakeBilling(storage: SecureStorage): FakeBilling {
     return entitlement;
   }
 
+  async function getPurchase(): Promise<Entitlement | null> {
+    return JSON.parse((await storage.getItem(PURCHASE_KEY)) ?? 'null') as Entitlement | null;
+  }
+
   return {
     outcome,
+    getPurchase,
     buyLifetime: () => buyPlan('lifetime'),
     buyYearly: () => buyPlan('yearly'),
     startTrial: async () => applySelectedExpiry(await startTrial()),
@@ -72,11 +79,11 @@ export function createFakeBilling(storage: SecureStorage): FakeBilling {
     },
     async restore() {
       throwSelectedError();
-      const purchase = await storage.getItem(PURCHASE_KEY);
+      const purchase = await getPurchase();
       if (purchase === null) {
         throw new BillingError('nothing_to_restore');
       }
-      return JSON.parse(purchase) as Entitlement;
+      return purchase;
     },
   };
 }

@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { PromptSheet } from '@/components/PromptSheet';
+import { SettingsRow } from '@/components/SettingsRow';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { useSaveJobs } from '@/hooks/useSaves';
 import { useSession } from '@/hooks/useSession';
 import { isJobPending } from '@/services/saves/jobs';
-
-import { SettingsRow } from './rows';
 
 const MESSAGE = 'Your favorites stay on this device for when you sign in again.';
 

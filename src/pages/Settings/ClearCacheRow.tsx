@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
+import { SettingsRow } from '@/components/SettingsRow';
 import { palette } from '@/constants/theme';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { REMOTE_QUERY_KEY } from '@/services/api/queryClient';
 import { showToast } from '@/services/device/toast';
-
-import { SettingsRow } from './rows';
 
 /** Removes cached pages and images. The lists that are open keep what they show. */
 export function ClearCacheRow() {

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { LinkRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { useSetting } from '@/hooks/useSetting';
 import { TILE_SIZES, type TileSize } from '@/services/grid/cellMetrics';
 import { tw } from '@/styles/tw';
-
-import { LinkRow } from './rows';
 
 /** `columnCount` is that of an upright phone. */
 const OPTIONS: Record<TileSize, { label: string; columnCount: number }> = {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { SavesSheet } from '@/components/Saves/SavesSheet';
+import { LinkRow } from '@/components/SettingsRow';
 import { useSaveJobs } from '@/hooks/useSaves';
 import { summarizeJobs } from '@/services/saves/saveText';
-
-import { LinkRow } from './rows';
 
 export function SavesRow() {
   const summary = summarizeJobs(useSaveJobs());

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Page } from '@/components/Page';
+import { LinkRow, SwitchRow } from '@/components/SettingsRow';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePageInsets } from '@/hooks/useLayout';
@@ -13,7 +14,6 @@ import { AccountRow } from './AccountRow';
 import { ClearCacheRow } from './ClearCacheRow';
 import { PhotoSizeRow } from './PhotoSizeRow';
 import { ProCard } from './ProCard';
-import { LinkRow, SwitchRow } from './rows';
 import { SavesRow } from './SavesRow';
 import { SettingsGroup } from './SettingsGroup';
 

@@ -5,7 +5,7 @@ const MAX_STEM_BYTES = 220;
 const FALLBACK_STEM = 'Untitled';
 
 const EXTENSION = /\.[A-Za-z0-9]{1,16}$/;
-const RESERVED_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
+const RESERVED_CHARACTERS = /[/\\:*?"<>|\p{Cc}]/gu;
 /** A leading dot hides a file from Android's gallery. */
 const LEADING_DOTS_AND_SPACES = /^[.\s]+/;
 

@@ -4,8 +4,11 @@ import { isJobFailed, isJobPending } from './jobs';
 import type { SaveFailure, SaveJob, SaveProgress } from './types';
 import { showToast } from '../device/toast';
 
-
-const BYTES_PER_MEGABYTE = 1_000_000;
+const KILOBYTE = { symbol: 'KB', byteCount: 1e3 };
+const LARGER_UNITS = [
+  { symbol: 'GB', byteCount: 1e9 },
+  { symbol: 'MB', byteCount: 1e6 },
+];
 
 export const FAILURE_MESSAGES: Record<SaveFailure, string> = {
   connection_lost: 'Connection lost.',
@@ -27,11 +30,13 @@ export function describeFreeSaves(remainingCount: number): string {
 
 /** Returns "31 of 50 MB", or "31 MB" when `totalBytes` is unknown. */
 export function describeProgress({ receivedBytes, totalBytes }: SaveProgress): string {
-  const fractionDigitCount = (totalBytes ?? receivedBytes) < 10 * BYTES_PER_MEGABYTE ? 1 : 0;
+  const largestBytes = totalBytes ?? receivedBytes;
+  const unit = LARGER_UNITS.find(({ byteCount }) => largestBytes >= byteCount) ?? KILOBYTE;
+  const fractionDigitCount = largestBytes < 10 * unit.byteCount ? 1 : 0;
   const amounts = [receivedBytes, totalBytes]
     .filter(byteCount => byteCount !== null)
-    .map(byteCount => (byteCount / BYTES_PER_MEGABYTE).toFixed(fractionDigitCount));
-  return `${amounts.join(' of ')} MB`;
+    .map(byteCount => (byteCount / unit.byteCount).toFixed(fractionDigitCount));
+  return `${amounts.join(' of ')} ${unit.symbol}`;
 }
 
 /** Returns "Saving 3 · 1 failed", or null when no job is pending or failed. */

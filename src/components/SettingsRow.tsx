@@ -2,14 +2,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
-import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { palette } from '@/constants/theme';
 import { useSetting } from '@/hooks/useSetting';
+import type { Settings } from '@/store/settings';
 import { tw } from '@/styles/tw';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
 const TRACK_COLORS = { false: palette.track, true: palette.accent };
+
+type BooleanSetting = {
+  [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never;
+}[keyof Settings];
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -52,10 +58,7 @@ export function LinkRow(rowProps: RowProps) {
 }
 
 /** The whole row is the switch, for touch and for screen readers. */
-export function SwitchRow({
-  setting,
-  ...rowProps
-}: RowProps & { setting: 'analyticsEnabled' | 'prefetchOnCellular' }) {
+export function SwitchRow({ setting, ...rowProps }: RowProps & { setting: BooleanSetting }) {
   const [isOn, setIsOn] = useSetting(setting);
 
   return (
