@@ -20,7 +20,7 @@ import type { ScrubberProps } from './types';
 
 export const COLLAPSE_TIMEOUT_MS = 2_500;
 
-const COLLAPSED_WIDTH = 6;
+const COLLAPSED_WIDTH = 5;
 const EXPANDED_WIDTH = 52;
 
 interface CollapsibleRailProps extends Pick<ScrubberProps, 'selectedYear' | 'firstVisibleIndex'> {
@@ -67,8 +67,8 @@ export function CollapsibleRail({
   const thumbStyle = useAnimatedStyle(() => ({ opacity: 1 - expansion.get() }));
 
   return (
-    <View style={tw`min-w-6 items-end pr-1.5`}>
-      <Animated.View style={[tw`items-center overflow-hidden rounded-full bg-page/40`, railStyle]}>
+    <View style={tw`min-w-6 items-end pr-1`}>
+      <Animated.View style={[tw`items-center overflow-hidden rounded-full bg-track`, railStyle]}>
         <Animated.View
           style={[
             tw`absolute rounded-full bg-accent`,
@@ -78,7 +78,7 @@ export function CollapsibleRail({
         />
         <Animated.View
           aria-hidden={!isExpanded}
-          style={[tw`bg-sheet/75`, { width: EXPANDED_WIDTH }, labelsStyle]}
+          style={[tw`bg-sheet/90`, { width: EXPANDED_WIDTH }, labelsStyle]}
         >
           {children}
         </Animated.View>

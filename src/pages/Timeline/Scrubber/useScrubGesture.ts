@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -31,23 +31,19 @@ export function useScrubGesture({
   const [touchedMonth, setTouchedMonth] = useState<TimelineMonth>();
   const scheduleIdle = useDebouncedCallback(() => onScrubbingChange(false), SCRUB_IDLE_TIMEOUT_MS);
 
-  function moveTouch(y: number) {
-    const month = findMonth(y);
-    if (month && month !== touchedMonth) {
-      setTouchedMonth(month);
-      onScrubbingChange(true);
+  // An effect, so touch events that queue up behind a slow render cause one jump, not several.
+  const followTouch = useEffectEvent(() => {
+    onScrubbingChange(touchedMonth !== undefined);
+    if (touchedMonth) {
       scheduleIdle();
-      onSelectMonth(month);
+      onSelectMonth(touchedMonth);
       playSelectionHaptic();
     }
-  }
+  });
+  useLayoutEffect(() => followTouch(), [touchedMonth]);
 
-  function endTouch() {
-    setTouchedMonth(undefined);
-    scheduleIdle.cancel();
-    onScrubbingChange(false);
-  }
-
+  const moveTouch = (y: number) => setTouchedMonth(findMonth(y));
+  const endTouch = () => setTouchedMonth(undefined);
   const trackTouch = ({ y }: { y: number }) => {
     'worklet';
     touchY.set(clamp(y, 0, railHeight));

@@ -1,0 +1,80 @@
+import { act } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { openTab, pressButton, selectTile } from '@tests/support/browsing';
+import { buildPhotos } from '@tests/support/builders';
+import { advanceTime, setWindow } from '@tests/support/device';
+import {
+  findCell,
+  getScrollCommands,
+  getTiles,
+  getTileTitles,
+  PHONE_GRID,
+  scrollGridToItem,
+} from '@tests/support/grid';
+import { renderApp } from '@tests/support/renderApp';
+
+async function renderGrid() {
+  const app = await renderApp({ items: buildPhotos(200) });
+  await findCell('Photo 0');
+  return app;
+}
+
+async function pinchGrid(scale: number) {
+  await act(() => fireGestureHandler(getByGestureTestId('grid-pinch'), [{ scale: 1 }, { scale }]));
+  await advanceTime(10);
+}
+
+/** Each render of a tile gives its native view a new `style` array. */
+async function listRenderedTiles(action: () => Promise<void>) {
+  const previousStyles = new Set(getTiles().map(tile => tile.props.style));
+  await action();
+  const tiles = getTiles();
+  return getTileTitles().filter((_title, index) => !previousStyles.has(tiles[index]?.props.style));
+}
+
+test('a pinch changes the tile size, which is remembered after a restart', async () => {
+  const { restartApp } = await renderGrid();
+
+  await pinchGrid(1.5);
+  await restartApp();
+
+  expect(await findCell('Photo 0')).toHaveStyle({ width: 194 });
+});
+
+test.each([
+  ['a pinch', () => pinchGrid(1.5), { columnCount: 2, rowHeight: 196 }],
+  ['a rotation', () => setWindow({ width: 844, height: 390 }), { columnCount: 6, rowHeight: 141 }],
+])('%s keeps the first visible item', async (_case, changeLayout, { columnCount, rowHeight }) => {
+  await renderGrid();
+  await scrollGridToItem(60);
+
+  await changeLayout();
+
+  expect(getScrollCommands()).toEqual([PHONE_GRID.titleHeight + (60 / columnCount) * rowHeight]);
+});
+
+test('the scroll position is kept on return from another tab', async () => {
+  await renderGrid();
+  await scrollGridToItem(150);
+
+  await openTab('Search');
+  await openTab('Folders');
+
+  expect(getTileTitles()).toContain('Photo 150');
+  expect(getScrollCommands()).toEqual([]);
+});
+
+test('selecting a tile re-renders only that tile', async () => {
+  await renderGrid();
+
+  expect(await listRenderedTiles(() => selectTile('Photo 4'))).toEqual(['Photo 4']);
+});
+
+test('adding a favorite re-renders only its tile', async () => {
+  await renderGrid();
+  await selectTile('Photo 4');
+
+  expect(await listRenderedTiles(() => pressButton('Add to favorites'))).toEqual(['Photo 4']);
+  expect(await findCell('Photo 4')).toHaveAccessibleName('Photo 4, 2 July 2023, favorite');
+});
