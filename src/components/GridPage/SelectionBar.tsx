@@ -4,7 +4,9 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useChangeFavorites, useFavoriteKeys } from '@/hooks/useFavorites';
+import { useFreeSavesLeft } from '@/hooks/useSaves';
 import { useSelectionStore } from '@/hooks/useSelection';
+import { describeFreeSaves } from '@/services/saves/saveText';
 import { tw } from '@/styles/tw';
 import { formatCount } from '@/utils/format';
 
@@ -13,11 +15,15 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { useSaveItems } from '../Saves/useSaveItems';
 
+/** The bar takes the height of the header that it covers, so its text cannot wrap. */
+const BAR_TEXT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.5 };
+
 export function SelectionBar() {
   const selection = useSelectionStore();
   const { selectedItems, clearSelection } = useStore(selection);
   const favoriteKeys = useFavoriteKeys();
   const changeFavorites = useChangeFavorites();
+  const freeSavesLeft = useFreeSavesLeft();
 
   const items = [...selectedItems.values()];
   const areAllFavorites = items.every(item => favoriteKeys.has(item.ratingKey));
@@ -40,15 +46,16 @@ export function SelectionBar() {
   return (
     <View style={tw`absolute inset-0 flex-row items-center gap-2 bg-page pl-3.5 pr-4`}>
       <IconButton icon="close" label="Cancel selection" onPress={clearSelection} />
-      <AppText
-        role="heading"
-        variant="section"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={tw`flex-1`}
-      >
-        {title}
-      </AppText>
+      <View style={tw`flex-1`}>
+        <AppText role="heading" variant="section" {...BAR_TEXT_PROPS}>
+          {title}
+        </AppText>
+        {freeSavesLeft !== null && (
+          <AppText variant="caption" color="secondary" {...BAR_TEXT_PROPS}>
+            {describeFreeSaves(freeSavesLeft)}
+          </AppText>
+        )}
+      </View>
       <IconButton
         icon={areAllFavorites ? 'heart' : 'heart-outline'}
         label={areAllFavorites ? 'Remove from favorites' : 'Add to favorites'}

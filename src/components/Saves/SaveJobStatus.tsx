@@ -27,10 +27,16 @@ function FailureMessage({ failure }: { failure: SaveFailure }) {
   const isPro = useIsPro();
 
   return (
-    <AppText variant="caption" color="highlight">
-      {FAILURE_MESSAGES[failure]}
-      {!isPro && failure !== 'limit_reached' && ' No free save used.'}
-    </AppText>
+    <View style={tw`flex-row flex-wrap gap-x-1`}>
+      <AppText variant="caption" color="highlight" style={tw`max-w-full`}>
+        {FAILURE_MESSAGES[failure]}
+      </AppText>
+      {!isPro && failure !== 'limit_reached' && (
+        <AppText variant="caption" color="secondary">
+          No free save used.
+        </AppText>
+      )}
+    </View>
   );
 }
 

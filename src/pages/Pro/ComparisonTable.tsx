@@ -12,11 +12,11 @@ const PRO_COLUMN_STYLE = tw`w-21 items-center`;
 
 type Availability = boolean | string;
 
-const FEATURES: { name: string; free: Availability; pro: Availability }[] = [
+const FEATURES: { name: string; detail?: string; free: Availability; pro: Availability }[] = [
   { name: 'Browse, search, favorites', free: true, pro: true },
   { name: 'Slideshows and mirroring', free: true, pro: true },
   { name: 'Saves to your gallery', free: String(FREE_SAVE_LIMIT), pro: 'Unlimited' },
-  { name: 'Big-screen slideshows', free: false, pro: true },
+  { name: 'Big-screen slideshows', detail: 'Only the photos on your TV', free: false, pro: true },
 ];
 
 export function ComparisonTable() {
@@ -34,17 +34,23 @@ export function ComparisonTable() {
           </AppText>
         </View>
       </View>
-      {FEATURES.map(({ name, free, pro }) => (
+      {FEATURES.map(({ name, detail, free, pro }) => (
         <View
           key={name}
           accessible
+          accessibilityHint={detail}
           aria-label={`${name}. Free: ${describeAvailability(free)}. Pro: ${describeAvailability(pro)}.`}
         >
           <View style={tw`mr-2 h-px bg-control`} />
           <View style={tw`min-h-11 flex-row items-center py-1.5`}>
-            <AppText variant="label" style={tw`flex-1`}>
-              {name}
-            </AppText>
+            <View style={tw`flex-1`}>
+              <AppText variant="label">{name}</AppText>
+              {detail !== undefined && (
+                <AppText variant="caption" color="secondary" style={tw`pb-1`}>
+                  {detail}
+                </AppText>
+              )}
+            </View>
             <Cell availability={free} />
             <Cell availability={pro} isPro />
           </View>

@@ -18,9 +18,7 @@ export function ProActions({ request }: { request: BillingRequest }) {
   const { bottom } = usePageInsets();
 
   return (
-    <View
-      style={[tw`w-full max-w-form gap-2 self-center px-4 pt-2`, { paddingBottom: bottom + 4 }]}
-    >
+    <View style={[tw`gap-2 pt-2`, { paddingBottom: bottom + 4 }]}>
       {errorMessage !== null && <Banner icon="alert-circle-outline" message={errorMessage} />}
       {tier === 'free' && !trialUsed && (
         <>

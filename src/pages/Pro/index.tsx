@@ -15,33 +15,26 @@ import { ComparisonTable } from './ComparisonTable';
 import { PlanOptions } from './PlanOptions';
 import { PlanStatus } from './PlanStatus';
 import { ProActions } from './ProActions';
-import { useBillingRequest } from './useBillingRequest';
+import { useBillingRequest, type BillingRequest } from './useBillingRequest';
 
 /** In a shorter window, or with larger text, pinned actions would leave too little to scroll. */
 const MIN_PINNED_WINDOW_HEIGHT = 540;
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 660;
+const MIN_LOGO_WINDOW_HEIGHT = 720;
 const GLOW_HEIGHT = 280;
+const COLUMN_STYLE = tw`w-full max-w-form self-center px-4`;
 
 export function ProPage() {
   const navigation = useAppNavigation();
   const request = useBillingRequest();
   const { top, left } = usePageInsets();
-  const { height } = useWindowDimensions();
-  const areActionsPinned = height / useFontScale() >= MIN_PINNED_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WINDOW_WIDTH && height < MIN_PINNED_WINDOW_HEIGHT;
 
   return (
     <Page>
       <Glow height={GLOW_HEIGHT} />
-      <ScrollView alwaysBounceVertical={false}>
-        <View style={tw`w-full max-w-form gap-3 self-center px-4 pb-3`}>
-          <Hero logoSize={Math.min(60, height / 14)} />
-          <DownloadsOffBanner />
-          <PlanStatus />
-          <ComparisonTable />
-          <PlanOptions request={request} />
-        </View>
-        {!areActionsPinned && <ProActions request={request} />}
-      </ScrollView>
-      {areActionsPinned && <ProActions request={request} />}
+      {hasTwoColumns ? <TwoColumns request={request} /> : <OneColumn request={request} />}
       <IconButton
         icon="close"
         label="Close Pro"
@@ -53,14 +46,62 @@ export function ProPage() {
   );
 }
 
-function Hero({ logoSize }: { logoSize: number }) {
+function OneColumn({ request }: { request: BillingRequest }) {
+  const { height } = useWindowDimensions();
+  const areActionsPinned = height / useFontScale() >= MIN_PINNED_WINDOW_HEIGHT;
+  const actions = (
+    <View style={COLUMN_STYLE}>
+      <ProActions request={request} />
+    </View>
+  );
+
   return (
-    <View style={tw`items-center gap-1 pb-2 pt-6`}>
-      <Logo size={logoSize} />
+    <>
+      <ScrollView alwaysBounceVertical={false}>
+        <View style={[COLUMN_STYLE, tw`gap-3 pb-3`]}>
+          <Hero />
+          <DownloadsOffBanner />
+          <PlanStatus />
+          <ComparisonTable />
+          <PlanOptions request={request} />
+        </View>
+        {!areActionsPinned && actions}
+      </ScrollView>
+      {areActionsPinned && actions}
+    </>
+  );
+}
+
+/** For a phone in landscape. */
+function TwoColumns({ request }: { request: BillingRequest }) {
+  const { bottom } = usePageInsets();
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow flex-row gap-4 px-4`}>
+      <View style={[tw`flex-1 gap-1`, { paddingBottom: bottom }]}>
+        <Hero />
+        <ComparisonTable />
+      </View>
+      <View style={tw`flex-1 justify-center gap-2 pt-4`}>
+        <DownloadsOffBanner />
+        <PlanStatus />
+        <PlanOptions request={request} />
+        <ProActions request={request} />
+      </View>
+    </ScrollView>
+  );
+}
+
+function Hero() {
+  const { height } = useWindowDimensions();
+
+  return (
+    <View style={tw`items-center gap-1 px-10 pb-2 pt-3.5`}>
+      {height >= MIN_LOGO_WINDOW_HEIGHT && <Logo size={60} />}
       <AppText role="heading" variant="title" style={tw`text-center`}>
         Safelight Pro
       </AppText>
-      <AppText variant="label" color="secondary" style={tw`text-center`}>
+      <AppText variant="label" style={tw`text-center opacity-80`}>
         Browsing stays free, with no ads.
       </AppText>
     </View>

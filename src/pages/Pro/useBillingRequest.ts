@@ -1,16 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { getBillingErrorCode } from '@/services/billing/errors';
 import type { BillingAction, BillingErrorCode } from '@/services/billing/types';
 import { showToast } from '@/services/device/toast';
-
-const SUCCESS_MESSAGES: Record<BillingAction, string> = {
-  startTrial: 'Your Pro trial has started',
-  buyLifetime: 'Thank you. You have Pro.',
-  buyYearly: 'Thank you. You have Pro.',
-  restore: 'Your purchase is restored',
-};
 
 const FAILURE_MESSAGES: Record<BillingAction, string> = {
   startTrial: 'The trial couldn’t start. Try again.',
@@ -41,7 +35,14 @@ export function useBillingRequest(): BillingRequest {
   const mutation = useMutation({
     mutationKey,
     mutationFn: entitlement.runBillingAction,
-    onSuccess: (_result, action) => showToast('success', SUCCESS_MESSAGES[action]),
+    onSuccess(_result, action) {
+      // A restore may leave the page unchanged. After the other actions it shows the new plan.
+      if (action === 'restore') {
+        showToast('success', 'Your purchase is restored');
+      } else {
+        AccessibilityInfo.announceForAccessibility('You now have Pro');
+      }
+    },
     onError(error, action) {
       if (getBillingErrorCode(error) === 'failed') {
         analytics.trackError(action === 'restore' ? 'restore_failed' : 'purchase_failed');

@@ -1,7 +1,7 @@
 import { Directory, File, Paths, type DownloadProgress } from 'expo-file-system';
 import attempt from 'lodash/attempt';
 
-import { hasDiskSpace, isDiskFullError } from './diskSpace';
+import { isDiskFullError } from './diskSpace';
 import type { MediaSource } from '../api/mediaSources';
 import { getStatusFailure, SaveError } from '../saves/errors';
 import type { SaveFailure } from '../saves/types';
@@ -42,9 +42,6 @@ async function downloadFile({
   signal,
   onProgress,
 }: DownloadRequest): Promise<TemporaryFile> {
-  if (!hasDiskSpace(expectedBytes ?? 0)) {
-    throw new SaveError('storage_full');
-  }
   const uri = `${Paths.join(Paths.cache, DIRECTORY_NAME)}/${encodePathSegment(fileName)}`;
   const file = new File(uri);
   // The task creates the directory. On iOS it continues while the app is suspended.

@@ -2,12 +2,14 @@ import { SaveError } from './errors';
 import { getSaveFileName } from './fileName';
 import type { SaveJob, SaveProgress } from './types';
 import { unwrapResponse, type ApiClient } from '../api/client';
+import { isTransientError } from '../api/errors';
 import {
   getFullImageSource,
   getOriginalSource,
   MAX_IMAGE_WIDTH,
   type MediaAccess,
 } from '../api/mediaSources';
+import type { Schemas } from '../api/types';
 import type { Downloader, TemporaryFile } from '../device/downloader';
 
 interface DownloadContext {
@@ -20,12 +22,11 @@ interface DownloadContext {
 
 /** Returns the complete file of `job`. The caller must release it. */
 export async function downloadJobFile(
-  { item, serverId, format }: SaveJob,
+  job: SaveJob,
   { api, downloader, access, signal, onProgress }: DownloadContext,
 ): Promise<TemporaryFile> {
-  // Never a cached detail: `partPath` and `fileSize` change when the file is edited.
-  const params = { path: { ratingKey: item.ratingKey }, query: { serverId } };
-  const detail = await unwrapResponse(api.GET('/items/{ratingKey}', { params, signal }));
+  const { format } = job;
+  const detail = await fetchItemDetail(api, job, signal);
   const { partPath } = detail;
 
   // Without `thumbPath`, a failed conversion is an error instead of a thumbnail.
@@ -57,4 +58,19 @@ export async function downloadJobFile(
     throw new SaveError('connection_lost');
   }
   return file;
+}
+
+/** Bypasses the query cache: `partPath` and `fileSize` change when the file is edited. */
+function fetchItemDetail(
+  api: ApiClient,
+  { item, serverId }: SaveJob,
+  signal: AbortSignal,
+): Promise<Schemas['ItemDetail']> {
+  const params = { path: { ratingKey: item.ratingKey }, query: { serverId } };
+  const sendRequest = () => unwrapResponse(api.GET('/items/{ratingKey}', { params, signal }));
+
+  // One retry, because a request that iOS suspends with the app fails when the app resumes.
+  return sendRequest().catch((error: unknown) =>
+    isTransientError(error) && !signal.aborted ? sendRequest() : Promise.reject(error),
+  );
 }

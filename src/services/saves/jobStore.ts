@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-import unionBy from 'lodash/unionBy';
 import { createStore } from 'zustand/vanilla';
 
 import { isJobPending, markJobFailed } from './jobs';
@@ -67,7 +65,7 @@ export async function loadJobStore(
     }),
     putJobs(changedJobs) {
       store.setState(({ jobs, freeSavesUsed }) => ({
-        jobs: sortBy(unionBy(changedJobs, jobs, 'id'), 'id'),
+        jobs: mergeJobs(jobs, changedJobs),
         freeSavesUsed: freeSavesUsed + changedJobs.filter(job => job.countedFree).length,
       }));
       return scheduleWrite(() => upsertSaveJobs(database, changedJobs));
@@ -80,4 +78,15 @@ export async function loadJobStore(
       return scheduleWrite(() => deleteUnsavedJobs(database, jobIds));
     },
   };
+}
+
+/** Replaces each of `jobs` that has the id of a changed job, and appends the other changed jobs. */
+function mergeJobs(jobs: SaveJob[], changedJobs: SaveJob[]): SaveJob[] {
+  const unmatchedJobs = new Map(changedJobs.map(job => [job.id, job]));
+  const updatedJobs = jobs.map(job => {
+    const changedJob = unmatchedJobs.get(job.id);
+    unmatchedJobs.delete(job.id);
+    return changedJob ?? job;
+  });
+  return updatedJobs.concat([...unmatchedJobs.values()]);
 }
