@@ -1,10 +1,66 @@
-import { Page } from '@/components/Page';
-import { StackHeader } from '@/components/StackHeader';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-export function SlideshowPage() {
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isDatedList } from '@/services/slideshow/sequence';
+import { tw } from '@/styles/tw';
+import type { PageProps } from '@/types/navigation';
+
+import { ConnectTvSheet } from './ConnectTvSheet';
+import { ControlPanel } from './ControlPanel';
+import { EndPanel } from './EndPanel';
+import { NoSlideView } from './NoSlideView';
+import { OptionsSheet } from './OptionsSheet';
+import { PhoneOverlay } from './PhoneOverlay';
+import { PhoneStage } from './PhoneStage';
+import { SlideshowHeader } from './SlideshowHeader';
+import { TvRemote } from './TvRemote';
+import { useSlideshowPlayer } from './useSlideshowPlayer';
+import { useTvPresentation } from './useTvPresentation';
+
+export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
+  const navigation = useAppNavigation();
+  const tv = useTvPresentation();
+  const { player, phoneSurface } = useSlideshowPlayer(params, tv.isPresenting);
+  const status = useStore(player.store, state => state.status);
+  const isPaused = useStore(player.store, state => state.isPaused);
+  const hasSlide = useStore(player.store, state => state.currentItem !== undefined);
+  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+
+  const header = <SlideshowHeader title={params.title} player={player} tv={tv} />;
+  const panel =
+    status === 'ended' ? (
+      <EndPanel onPlayAgain={() => player.restart()} />
+    ) : (
+      <ControlPanel player={player} onOpenOptions={() => setIsOptionsOpen(true)} />
+    );
+
   return (
-    <Page>
-      <StackHeader title="Slideshow" />
-    </Page>
+    <View style={tw`flex-1 bg-page`} onAccessibilityEscape={() => navigation.goBack()}>
+      {!tv.isPresenting && <PhoneStage player={player} surface={phoneSurface} />}
+      {!hasSlide && <NoSlideView player={player} header={header} />}
+      {hasSlide && tv.isPresenting && <TvRemote player={player} header={header} panel={panel} />}
+      {hasSlide && !tv.isPresenting && (
+        <PhoneOverlay
+          player={player}
+          header={header}
+          panel={panel}
+          isSheetOpen={isOptionsOpen || tv.isAwaitingDisplay}
+        />
+      )}
+      {isOptionsOpen && (
+        <OptionsSheet isDated={isDatedList(params.list)} onClosed={() => setIsOptionsOpen(false)} />
+      )}
+      {tv.isAwaitingDisplay && <ConnectTvSheet onClosed={tv.stop} />}
+      {(status === 'loading' || status === 'showing') && !isPaused && <KeepAwake />}
+    </View>
   );
+}
+
+function KeepAwake() {
+  // Deactivation rejects on Android once the activity is destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }

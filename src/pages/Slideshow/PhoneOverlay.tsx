@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_MARGIN } from '@/constants/layout';
+import { palette } from '@/constants/theme';
+import type { SlideshowPlayer } from '@/services/slideshow/player';
+import { tw } from '@/styles/tw';
+
+import { DateCaption } from './DateCaption';
+import { FadingView } from './FadingView';
+import { SlideGestures } from './SlideGestures';
+import { StatusPill } from './StatusPill';
+import { useControlsVisibility } from './useControlsVisibility';
+
+const SCRIM_COLORS = [palette.scrim, palette.scrim, 'transparent'] as const;
+const SCRIM_LOCATIONS = [0, 0.5, 1] as const;
+
+interface PhoneOverlayProps {
+  player: SlideshowPlayer;
+  header: ReactNode;
+  panel: ReactNode;
+  isSheetOpen: boolean;
+}
+
+/** Everything that is drawn over the slide on the phone. */
+export function PhoneOverlay({ player, header, panel, isSheetOpen }: PhoneOverlayProps) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isVisible, toggleVisibility, postponeHiding } = useControlsVisibility(
+    player,
+    isSheetOpen,
+  );
+  const bottomStyle = [
+    tw`absolute gap-3`,
+    { bottom: bottom + PAGE_MARGIN, left: left + PAGE_MARGIN, right: right + PAGE_MARGIN },
+  ];
+
+  return (
+    <>
+      <StatusBar style="light" hidden={!isVisible} />
+      <NavigationBar hidden={!isVisible} />
+      <SlideGestures player={player} onTap={toggleVisibility} />
+      <FadingView isVisible={isVisible} onInteraction={postponeHiding}>
+        <LinearGradient
+          colors={SCRIM_COLORS}
+          locations={SCRIM_LOCATIONS}
+          style={tw`pointer-events-none absolute inset-0 -bottom-14`}
+        />
+        <View style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>{header}</View>
+      </FadingView>
+      <StatusPill player={player} />
+      <FadingView isVisible={!isVisible} style={[bottomStyle, tw`pointer-events-none`]}>
+        <DateCaption player={player} />
+      </FadingView>
+      <FadingView isVisible={isVisible} onInteraction={postponeHiding} style={bottomStyle}>
+        <DateCaption player={player} />
+        {panel}
+      </FadingView>
+    </>
+  );
+}
