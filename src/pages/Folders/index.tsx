@@ -11,6 +11,7 @@ import type { PageProps } from '@/types/navigation';
 
 import { Breadcrumbs } from './Breadcrumbs';
 import { SortButton } from './SortButton';
+import { useContinueWatchingHeader } from './useContinueWatchingHeader';
 import { useFolderList } from './useFolderList';
 
 const TOP_LEVEL_PATH: FolderReference[] = [];
@@ -20,6 +21,7 @@ export function FoldersPage({ route }: PageProps<'Folders' | 'Folder'>) {
   const folder = path.at(-1);
   const { library } = useSelectedLibrary();
   const { list, sections, order, openFolder } = useFolderList(path);
+  const continueWatchingHeader = useContinueWatchingHeader();
 
   const actions = (
     <>
@@ -43,6 +45,7 @@ export function FoldersPage({ route }: PageProps<'Folders' | 'Folder'>) {
         key={order}
         list={list}
         sections={sections}
+        header={folder ? undefined : continueWatchingHeader}
         skeletonCellKind={folder ? 'tile' : 'card'}
         onOpenFolder={openFolder}
         emptyState={

@@ -5,6 +5,7 @@ import { useMediaList } from '@/hooks/useMediaList';
 import { useSetting } from '@/hooks/useSetting';
 import type { FolderReference } from '@/services/api/types';
 import type { GridSection } from '@/services/grid/gridLayout';
+import { createTileSection } from '@/services/grid/tileSection';
 import { formatCount } from '@/utils/format';
 
 /** The contents of the last folder of `path`, or of the library's top level when it is empty. */
@@ -25,12 +26,7 @@ export function useFolderList(path: FolderReference[]) {
         title: parentKey ? 'Subfolders' : 'All folders',
         detail: formatCount(folderCount),
       },
-      {
-        cellKind: 'tile',
-        itemCount: total - folderCount,
-        title: 'Photos and clips',
-        detail: formatCount(total - folderCount),
-      },
+      createTileSection(total - folderCount),
     ],
     [total, folderCount, parentKey],
   );

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FreeSavesLabel } from '@/components/Saves/FreeSavesLabel';
+import type { ClipPlayback } from '@/services/playback/clipPlayback';
+import { tw } from '@/styles/tw';
+
+import { TransportBar } from '../clip/TransportBar';
+import type { PagerModel } from '../pager/usePager';
+import { useViewport } from '../useViewport';
+import { ActionRow } from './ActionRow';
+import { BarScrim } from './BarScrim';
+
+/** A lower window, such as a phone in landscape, gets a single row. */
+const MIN_STACKED_HEIGHT = 500;
+const MIN_BOTTOM_PADDING = 8;
+
+interface BottomBarProps {
+  pager: PagerModel;
+  playback: ClipPlayback | undefined;
+  onOpenInfo: () => void;
+  /** The filmstrip. */
+  children: ReactNode;
+}
+
+export function BottomBar({ pager, playback, onOpenInfo, children }: BottomBarProps) {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const isStacked = useViewport().height >= MIN_STACKED_HEIGHT;
+  // Kept here, so that it carries over from one clip to the next.
+  const [isMuted, setIsMuted] = useState(false);
+  const paddingBottom = Math.max(bottom, MIN_BOTTOM_PADDING);
+
+  return (
+    <View style={{ paddingBottom, paddingLeft: left, paddingRight: right }}>
+      <BarScrim edge="bottom" />
+      <View style={isStacked ? tw`w-full max-w-form self-center` : tw`flex-row items-end gap-2`}>
+        <View style={isStacked ? tw`gap-1 pb-2` : tw`flex-1 pb-3`}>
+          {playback && (
+            <TransportBar playback={playback} isMuted={isMuted} onMutedChange={setIsMuted} />
+          )}
+          {(isStacked || !playback) && children}
+        </View>
+        <View style={!isStacked && tw`w-72`}>
+          <ActionRow pager={pager} onOpenInfo={onOpenInfo} />
+          <FreeSavesLabel />
+        </View>
+      </View>
+    </View>
+  );
+}

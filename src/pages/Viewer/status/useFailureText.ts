@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getItemDetailQuery } from '@/hooks/useItemDetail';
+import { useLibraryContext, useSelectedLibrary } from '@/hooks/useSelectedLibrary';
+import { getErrorCode } from '@/services/api/errors';
+import { describeError } from '@/services/api/errorText';
+import type { MediaItem } from '@/services/api/types';
+import { isPlaceholderItem } from '@/services/viewer/itemTraits';
+
+export type FailureText = ReturnType<typeof describeError>;
+
+const PHOTO_FAILURE: FailureText = {
+  title: 'Can’t show this photo',
+  message: 'The file may be damaged, or in a format that Plex can’t read.',
+};
+
+const CLIP_FAILURE: FailureText = {
+  title: 'Can’t play this clip',
+  message: 'The file may be damaged, or the connection may be too slow.',
+};
+
+const TRANSCODE_FAILURE: FailureText = {
+  title: CLIP_FAILURE.title,
+  message: 'Plex couldn’t convert it to a format that this device can play.',
+};
+
+/**
+ * An image or a player reports no cause. Without an API `error`, a request for the item's details
+ * tells a bad file from a removed item or a lost connection.
+ */
+export function useFailureText(item: MediaItem, error?: unknown): FailureText {
+  const { server } = useSelectedLibrary();
+  const errorCode = getErrorCode(error);
+  const { error: detailError } = useQuery({
+    ...getItemDetailQuery(useLibraryContext(), item.ratingKey),
+    enabled: errorCode === undefined && !isPlaceholderItem(item),
+    staleTime: 0,
+    retry: false,
+  });
+
+  if (errorCode === 'transcode_unavailable') {
+    return TRANSCODE_FAILURE;
+  }
+  const cause = errorCode ? error : detailError;
+  if (cause) {
+    return describeError(cause, server);
+  }
+  return item.kind === 'clip' ? CLIP_FAILURE : PHOTO_FAILURE;
+}

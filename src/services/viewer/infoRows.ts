@@ -1,0 +1,48 @@
+import compact from 'lodash/compact';
+import round from 'lodash/round';
+
+import { formatDuration } from '@/utils/format';
+
+import type { Schemas } from '../api/types';
+
+type ItemDetail = Schemas['ItemDetail'];
+
+export interface InfoRow {
+  label: string;
+  value: string;
+}
+
+/** Returns only the rows that have a value. */
+export function getInfoRows(detail: ItemDetail): InfoRow[] {
+  const { lens, aperture, exposure, iso, durationMs, width, height, fileSize, fileName } = detail;
+  const partsByLabel = {
+    Camera: [getCameraName(detail)],
+    Lens: [lens],
+    Exposure: [aperture, exposure && `${exposure.replace(/\s*s$/, '')} s`, iso && `ISO ${iso}`],
+    Length: [durationMs && formatDuration(durationMs)],
+    Size: [width && height && `${width} × ${height}`, fileSize && formatFileSize(fileSize)],
+    File: [fileName],
+  };
+
+  return Object.entries(partsByLabel)
+    .map(([label, parts]) => ({ label, value: compact(parts).join(' · ') }))
+    .filter(row => row.value !== '');
+}
+
+/** Many models repeat the make, as "NIKON D750" does for "NIKON CORPORATION". */
+function getCameraName({ cameraMake, cameraModel }: ItemDetail): string {
+  const brand = cameraMake?.split(' ')[0]?.toLowerCase();
+  return brand && cameraModel?.toLowerCase().startsWith(brand)
+    ? cameraModel
+    : compact([cameraMake, cameraModel]).join(' ');
+}
+
+/** Returns "640 kB", "8.2 MB" or "1.5 GB", in the decimal units that both platforms show. */
+function formatFileSize(byteCount: number): string {
+  const kilobyteCount = Math.ceil(byteCount / 1e3);
+  if (kilobyteCount < 1e3) {
+    return `${kilobyteCount} kB`;
+  }
+  const megabyteCount = round(byteCount / 1e6, 1);
+  return megabyteCount < 1e3 ? `${megabyteCount} MB` : `${round(byteCount / 1e9, 1)} GB`;
+}
