@@ -7,12 +7,14 @@ import { tw } from '@/styles/tw';
 import { BillingControls } from '../billing/BillingControls';
 import { DevPanel } from '../DevPanel';
 import { createBrowserServices } from './services';
+import { ignoreInterruptedPlayback } from './videoElement';
 import { DisplayControls } from '../display/DisplayControls';
 import { DisplayWindow } from '../display/DisplayWindow';
 import { GalleryControls } from '../gallery/GalleryControls';
 
 /** The app in the browser preview. Browser tests drive the fakes directly and get no panel. */
 export function createBrowserApp(apiUrl: string): ComponentType {
+  ignoreInterruptedPlayback();
   const App = createApp(createBrowserServices(apiUrl));
   const { billing, gallery, display } = window.preview;
 
