@@ -14,7 +14,7 @@ import psycopg
 from pydantic import ValidationError
 from sqlalchemy import make_url
 
-from dev.database import DEFAULT_DATABASE_URL, create_database, temporary_database
+from dev.database import create_database, get_database_url, temporary_database
 from dev.demo import build_demo_libraries
 from dev.demo_accounts import DemoContent, build_photo_pool
 from dev.fake_plex.library import Library
@@ -96,7 +96,7 @@ def run_stack(arguments: argparse.Namespace, database_url: str) -> None:
 
 def main() -> None:
     arguments = parse_arguments()
-    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = get_database_url()
     # During startup, SIGTERM unwinds as Ctrl-C does, which drops a temporary database.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     try:

@@ -1,5 +1,6 @@
 """Creation and removal of PostgreSQL databases for development, tests and benchmarks."""
 
+import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -10,6 +11,10 @@ from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/safelight_dev"
 CONNECT_TIMEOUT_SECONDS = 10
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
 def create_database(database_url: str) -> None:

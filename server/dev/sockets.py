@@ -6,6 +6,7 @@ from yarl import URL
 
 LOOPBACK_HOST = "127.0.0.1"
 ALL_INTERFACES_HOST = "0.0.0.0"
+LOOPBACK_HOST_BY_WILDCARD = {ALL_INTERFACES_HOST: LOOPBACK_HOST, "::": "::1"}
 
 
 class BindError(Exception):
@@ -32,5 +33,5 @@ def get_port(bound_socket: socket.socket) -> int:
 
 def build_local_url(host: str, port: int) -> str:
     """Return the URL at which this machine reaches a server that listens on `host`."""
-    local_host = {ALL_INTERFACES_HOST: LOOPBACK_HOST, "::": "::1"}.get(host, host)
+    local_host = LOOPBACK_HOST_BY_WILDCARD.get(host, host)
     return str(URL.build(scheme="http", host=local_host, port=port))

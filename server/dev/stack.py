@@ -11,7 +11,7 @@ from dev.control import stack_routes
 from dev.control.app import create_control_app
 from dev.demo_accounts import ACCOUNT_DESCRIPTIONS, DemoContent, add_demo_accounts
 from dev.fake_plex.service import FakePlex
-from dev.sockets import LOOPBACK_HOST
+from dev.sockets import LOOPBACK_HOST, LOOPBACK_HOST_BY_WILDCARD
 from safelight.config import Settings
 from safelight.dependencies import get_plex_auth_url
 from safelight.main import create_app
@@ -32,7 +32,7 @@ async def serve_with_fake_plex(
     host: str, port: int, settings: dict[str, str], plex: FakePlex, content: DemoContent
 ) -> None:
     """Start `plex` with the demo accounts and the control API, and the backend in front of it."""
-    backend = BackendServer(host, port, lambda: _create_app_for_fake_plex(plex, settings))
+    backend = BackendServer(host, port, lambda: create_app_for_fake_plex(plex, settings))
     control_app = create_control_app(plex, content.pool)
     stack_routes.add_routes(control_app, backend, lambda: add_demo_accounts(plex, content))
     plex.app.add_subapp("/control", control_app)
@@ -42,7 +42,7 @@ async def serve_with_fake_plex(
             await _wait_for_stop_signal(f"Backend: {backend.url}\nFake Plex: {plex.url}")
 
 
-def _create_app_for_fake_plex(plex: FakePlex, settings: dict[str, str]) -> FastAPI:
+def create_app_for_fake_plex(plex: FakePlex, settings: dict[str, str]) -> FastAPI:
     fake_plex_settings = {
         "plex_account_url": plex.url,
         "plex_auth_url": plex.auth_url,
@@ -58,7 +58,9 @@ def _create_app_for_fake_plex(plex: FakePlex, settings: dict[str, str]) -> FastA
         return str(URL(plex.auth_url).with_host(request.url.hostname or LOOPBACK_HOST))
 
     app = create_app(Settings.model_validate(settings | fake_plex_settings))
-    app.dependency_overrides[get_plex_auth_url] = get_reachable_auth_url
+    # Any override slows every request, and with a specific host `plex.auth_url` is reachable.
+    if plex.host in LOOPBACK_HOST_BY_WILDCARD:
+        app.dependency_overrides[get_plex_auth_url] = get_reachable_auth_url
     return app
 
 

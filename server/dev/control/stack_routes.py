@@ -17,6 +17,7 @@ def add_routes(
     app: web.Application, backend: BackendServer, populate_plex: Callable[[], Awaitable[None]]
 ) -> None:
     async def reset_stack(_request: web.Request) -> web.Response:
+        app[PLEX].faults.clear()  # Releases hanging requests, which would delay the stop.
         await backend.set_state("stopped")
         await app[PLEX].reset()
         await populate_plex()

@@ -1,6 +1,7 @@
 """A library from a directory of photos and clips, as Plex's scanner would index it."""
 
 from datetime import datetime
+from numbers import Real
 from pathlib import Path
 
 import av
@@ -99,21 +100,26 @@ def _parse_exif_time(exif: dict[int, object]) -> datetime | None:
 
 
 def _parse_camera(exif: dict[int, object]) -> CameraDetails:
-    f_number = _get_text(exif, ExifTags.Base.FNumber)
-    seconds = float(_get_text(exif, ExifTags.Base.ExposureTime) or 0)
-    iso = exif.get(ExifTags.Base.ISOSpeedRatings)
+    f_number = _get_number(exif, ExifTags.Base.FNumber)
+    seconds = _get_number(exif, ExifTags.Base.ExposureTime)
+    iso = _get_number(exif, ExifTags.Base.ISOSpeedRatings)
     return CameraDetails(
         make=_get_text(exif, ExifTags.Base.Make),
         model=_get_text(exif, ExifTags.Base.Model),
         lens=_get_text(exif, ExifTags.Base.LensModel),
-        aperture=f"f/{float(f_number):.2g}" if f_number else None,
-        exposure=_format_exposure(seconds) if seconds > 0 else None,
-        iso=iso if isinstance(iso, int) else None,
+        aperture=f"f/{f_number:.2g}" if f_number else None,
+        exposure=_format_exposure(seconds) if seconds else None,
+        iso=round(iso) if iso else None,
     )
 
 
 def _format_exposure(seconds: float) -> str:
     return f"1/{round(1 / seconds)}" if seconds < 1 else f"{seconds:g}"
+
+
+def _get_number(exif: dict[int, object], tag: int) -> float | None:
+    value = exif.get(tag)
+    return float(value) if isinstance(value, Real) and float(value) > 0 else None
 
 
 def _get_text(exif: dict[int, object], tag: int) -> str | None:

@@ -8,11 +8,14 @@ from pathlib import Path
 import av
 from av.container import InputContainer, OutputContainer
 from av.video.frame import PictureType
+from cachetools import TTLCache
 
 from dev.fake_plex.accounts import derive_identifier
 from dev.fake_plex.library import Clip
 
 PLAYLIST_NAME = "index.m3u8"
+MAX_SESSION_COUNT = 1000
+IDLE_TIMEOUT_SECONDS = 150
 SEGMENT_SECONDS = 2
 DEFAULT_FRAME_RATE = Fraction(25)
 AUDIO_SAMPLE_RATE = 48_000
@@ -23,18 +26,24 @@ class VideoTranscoder:
 
     Attributes:
         decided_session_ids: The ids with a positive decision, which `start.m3u8` requires.
-        sessions: The running transcodes.
+        sessions: The running transcodes. One ends after `IDLE_TIMEOUT_SECONDS` without a request.
     """
 
     def __init__(self, cache_directory: Path) -> None:
         self.is_available = True
         self.decided_session_ids: set[str] = set()
-        self.sessions: dict[str, Clip] = {}
+        self.sessions: TTLCache[str, Clip] = TTLCache(MAX_SESSION_COUNT, IDLE_TIMEOUT_SECONDS)
         self._cache_directory = cache_directory
         self._encodings: dict[Path, asyncio.Task[Path]] = {}
 
     def can_convert(self, clip: Clip) -> bool:
         return self.is_available and not clip.conversion_fails
+
+    def renew_session(self, session_id: str) -> Clip | None:
+        """Restart the idle timeout of a running transcode, and return its clip."""
+        if clip := self.sessions.get(session_id):
+            self.sessions[session_id] = clip
+        return clip
 
     async def get_output_directory(self, clip: Clip) -> Path:
         """Return the directory of the clip's playlist and segments, encoding them on first use."""

@@ -58,7 +58,7 @@ async def start_transcode(request: web.Request) -> web.Response:
 async def get_transcode_output(request: web.Request) -> web.Response:
     """Return the media playlist or a segment. As in Plex, the session id is the only secret."""
     transcoder = request.app[SERVER].video_transcoder
-    clip = transcoder.sessions.get(request.match_info["session"])
+    clip = transcoder.renew_session(request.match_info["session"])
     if not clip:
         raise web.HTTPNotFound
     try:
@@ -78,7 +78,7 @@ async def control_transcode(request: web.Request) -> web.Response:
     session_id = request.query.get("session")
     if not session_id:
         raise web.HTTPBadRequest
-    if session_id not in transcoder.sessions:
+    if not transcoder.renew_session(session_id):
         raise web.HTTPNotFound
     if request.match_info["action"] == "stop":
         del transcoder.sessions[session_id]
