@@ -8,13 +8,16 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from safelight.auth.tokens import Session
 from safelight.config import Settings
+from safelight.errors import ApiError, ErrorCode
 from safelight.plex.accounts import PlexAccount
 from safelight.plex.server import PlexServer
 from safelight.schemas import Identifier, PlexKey
 from safelight.services import Services
 
 RatingKeyPath = Annotated[PlexKey, Path(alias="ratingKey")]
-BearerDep = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+get_bearer = HTTPBearer(auto_error=False)
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(get_bearer)]
 
 
 async def get_services(request: Request) -> Services:
@@ -28,12 +31,13 @@ async def get_plex_auth_url(request: Request) -> str:
 
 
 async def get_session(request: Request, bearer: BearerDep) -> Session:
+    if bearer is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token.")
     services = await get_services(request)
     return await services.sessions.authenticate_token(bearer.credentials)
 
 
-# The next two call their predecessors directly. They run for every thumbnail, and resolving a
-# nested `Depends` costs more than the cache lookups that they perform.
+# These call each other directly, not through `Depends`, so that `ImageRoute` can call them too.
 async def get_plex_account(request: Request, bearer: BearerDep) -> PlexAccount:
     services = await get_services(request)
     session = await get_session(request, bearer)

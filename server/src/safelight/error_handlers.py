@@ -20,7 +20,6 @@ from safelight.errors import (
 MAX_REPORTED_VIOLATIONS = 3
 CLIENT_CLOSED_REQUEST_STATUS = 499  # nginx's convention. It reaches only the request log.
 CODE_BY_FRAMEWORK_STATUS = {
-    401: ErrorCode.UNAUTHORIZED,
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,

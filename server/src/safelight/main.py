@@ -16,8 +16,9 @@ from safelight.events.router import router as events_router
 from safelight.health.router import router as health_router
 from safelight.items.router import router as items_router
 from safelight.libraries.router import router as libraries_router
-from safelight.media.playback_router import router as playback_router
-from safelight.media.router import router as media_router
+from safelight.media.router.images import router as images_router
+from safelight.media.router.originals import router as originals_router
+from safelight.media.router.playback import router as playback_router
 from safelight.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
 from safelight.request_log import RequestLogMiddleware, configure_logging
 from safelight.servers.router import router as servers_router
@@ -25,7 +26,8 @@ from safelight.services import open_services
 
 # Routes are matched in order, and most requests are for images.
 ROUTERS = (
-    media_router,
+    images_router,
+    originals_router,
     playback_router,
     libraries_router,
     items_router,
@@ -47,6 +49,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         redirect_slashes=False,
         docs_url=None,  # Both documentation pages load scripts from a CDN.
         redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},  # Spans would hold URLs.
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -3,6 +3,7 @@
 import logging
 import time
 import traceback
+from http import HTTPStatus
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -24,7 +25,7 @@ def get_route_template(scope: Scope) -> str:
 
 
 class RequestLogMiddleware:
-    """Logs each request, and answers `internal_error` to an unhandled exception.
+    """Logs requests, and answers `internal_error` to an unhandled exception.
 
     The exception stops here because Uvicorn would log its message, which can quote a URL or a
     Plex reply.
@@ -55,6 +56,8 @@ class RequestLogMiddleware:
                 response = build_error_response(ErrorCode.INTERNAL_ERROR, "Internal error.")
                 await response(scope, receive, send_and_record_status)
 
+        if status == HTTPStatus.OK and scope["path"] == "/image":
+            return  # One scroll through a grid would write hundreds of lines.
         duration_ms = (time.perf_counter() - start_time) * 1000
         logger.info(
             "%s %s %s %.0f ms", scope["method"], get_route_template(scope), status, duration_ms

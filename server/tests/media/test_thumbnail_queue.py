@@ -6,6 +6,7 @@ from dev.fake_plex.faults import Fault
 from dev.fake_plex.library import Library
 from safelight.plex.server import MAX_CONCURRENT_THUMBNAILS
 from tests.support.backend import list_requests
+from tests.support.clock import advance_loop_time
 
 
 @pytest.fixture
@@ -46,13 +47,14 @@ async def send_thumbnail_request(client, photo):
 
 
 @pytest.mark.usefixtures("full_queue")
-async def test_abandoned_thumbnails_never_reach_plex(client, plex, photo):
+async def test_abandoned_thumbnails_never_reach_plex(client, plex, photo, monkeypatch):
     abandoned_requests = [await send_thumbnail_request(client, photo) for _ in range(20)]
     awaited_request = await send_thumbnail_request(client, photo)
     for request in abandoned_requests:
         request.cancel()
     await asyncio.wait(abandoned_requests)
     await client.get("/health")  # A round trip, after which the backend has seen the disconnects.
+    await advance_loop_time(monkeypatch, seconds=1)
 
     plex.faults.clear()
 

@@ -3,7 +3,7 @@
 import asyncio
 import calendar
 from collections.abc import Hashable
-from datetime import MAXYEAR, date
+from datetime import MAXYEAR, UTC, date, datetime
 
 from async_lru import alru_cache
 
@@ -19,6 +19,7 @@ from safelight.plex.server import PlexServer
 
 # An earlier date is a file system's zero value. Such items sort last and count as undated.
 YEARS = range(1800, MAXYEAR + 1)
+RECENT_YEAR_COUNT = 3
 MONTHS = range(1, 13)
 
 
@@ -52,11 +53,19 @@ async def _count_years(server: PlexServer, section: Section) -> list[YearCount]:
         first_day, last_day = date(years[0], 1, 1), date(years[-1], 12, 31)
         return (await _list_date_range(server, section, first_day, last_day, size=0)).total
 
-    photo_years, all_items = await asyncio.gather(
-        list_photo_years(server, section.key),
+    # Most libraries reach the present, so the recent years are counted while Plex lists the rest.
+    recent_years = range(datetime.now(UTC).year + 1 - RECENT_YEAR_COUNT, YEARS.stop)
+
+    async def count_earlier_years() -> dict[int, int]:
+        photo_years = await list_photo_years(server, section.key)
+        return await count_periods(range(YEARS.start, recent_years.start), photo_years, count_range)
+
+    earlier_counts, recent_counts, all_items = await asyncio.gather(
+        count_earlier_years(),
+        count_periods(recent_years, recent_years[:RECENT_YEAR_COUNT], count_range),
         list_items(server, build_timeline_query(section.key), start=0, size=0),
     )
-    counts = await count_periods(YEARS, photo_years, count_range)
+    counts = earlier_counts | recent_counts
     year_counts = [
         YearCount(year=year, count=counts[year]) for year in sorted(counts, reverse=True)
     ]

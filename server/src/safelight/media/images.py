@@ -1,20 +1,20 @@
 """Image sizes and the thumbnail queue."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 
 from safelight.errors import ApiError, ClientDisconnectedError
 from safelight.media.image_fallback import find_fallback, is_image_refusal
+from safelight.media.schemas import MAX_HEIGHT, MAX_PIXEL_COUNT, WIDTH_STEPS, ImageQuery
 from safelight.plex.images import Image, ImageOptions, convert_image
 from safelight.plex.media_paths import is_part_path
 from safelight.plex.server import PlexServer
 from safelight.plex.streams import MediaStream
 
-# Few distinct sizes let Plex's conversion cache serve every device.
-WIDTH_STEPS = (120, 240, 360, 480, 720, 1080, 1440, 2160, 2880, 4096)
 MAX_GRID_WIDTH = 720
-MAX_HEIGHT = 8192
-MAX_PIXEL_COUNT = 4096 * 6144  # Android refuses to draw a bitmap of more than 100 MiB.
+# The check is costly, and a client rarely leaves during a shorter wait.
+DISCONNECT_CHECK_THRESHOLD_SECONDS = 0.1
 THUMBNAIL_QUALITY = 75
 PHOTO_QUALITY = 85
 
@@ -26,16 +26,14 @@ class ImageResult(NamedTuple):
 
 async def get_image(
     server: PlexServer,
-    path: str,
-    requested_width: int,
-    thumb_path: str | None,
+    query: ImageQuery,
     is_disconnected: Callable[[], Awaitable[bool]],
 ) -> ImageResult:
-    width = next(step for step in WIDTH_STEPS if step >= requested_width)
+    width = next(step for step in WIDTH_STEPS if step >= query.width)
     async with server.enforce_deadline():
-        if is_part_path(path):
-            return await _get_photo(server, path, width, thumb_path)
-        return ImageResult(await _get_thumbnail(server, path, width, is_disconnected))
+        if is_part_path(query.path):
+            return await _get_photo(server, query.path, width, query.thumb_path)
+        return ImageResult(await _get_thumbnail(server, query.path, width, is_disconnected))
 
 
 async def _get_thumbnail(
@@ -45,9 +43,11 @@ async def _get_thumbnail(
     options = ImageOptions(width, width, cover=True, quality=THUMBNAIL_QUALITY)
     if width > MAX_GRID_WIDTH:  # A clip's full-screen poster.
         return await convert_image(server, thumb_path, options)
-    must_wait = server.thumbnail_semaphore.locked()
+    loop = asyncio.get_running_loop()
+    queue_time = loop.time()
     async with server.thumbnail_semaphore:
-        if must_wait and await is_disconnected():
+        wait_seconds = loop.time() - queue_time
+        if wait_seconds > DISCONNECT_CHECK_THRESHOLD_SECONDS and await is_disconnected():
             raise ClientDisconnectedError
         return await convert_image(server, thumb_path, options)
 

@@ -2,7 +2,35 @@ from typing import Literal
 
 from pydantic import Field
 
-from safelight.schemas import ApiModel
+from safelight.plex.media_paths import IMAGE_PATH_PATTERN, THUMB_PATH_PATTERN
+from safelight.schemas import ApiModel, Identifier
+
+# Few distinct sizes let Plex's conversion cache serve every device.
+WIDTH_STEPS = (120, 240, 360, 480, 720, 1080, 1440, 2160, 2880, 4096)
+MAX_HEIGHT = 8192
+MAX_PIXEL_COUNT = 4096 * 6144  # Android refuses to draw a bitmap of more than 100 MiB.
+
+
+class ImageQuery(ApiModel):
+    path: str = Field(
+        pattern=f"^{IMAGE_PATH_PATTERN}$",
+        description="An item's `thumbPath`, or a photo's `partPath`.",
+    )
+    width: int = Field(
+        alias="w",
+        ge=1,
+        le=WIDTH_STEPS[-1],
+        description="The width in pixels, rounded up to one of "
+        f"{', '.join(map(str, WIDTH_STEPS))}. A `thumbPath` covers a square of that size. "
+        f"A `partPath` is that wide, at most {MAX_HEIGHT} high and at most {MAX_PIXEL_COUNT} "
+        "pixels in all. No image is enlarged.",
+    )
+    thumb_path: str | None = Field(
+        default=None,
+        pattern=f"^{THUMB_PATH_PATTERN}$",
+        description="The fallback for a `partPath` that Plex cannot convert.",
+    )
+    server_id: Identifier
 
 
 class PlaybackQuery(ApiModel):

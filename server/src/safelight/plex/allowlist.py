@@ -6,7 +6,8 @@ not make the backend read-only.
 
 import re
 from collections.abc import Mapping
-from urllib.parse import quote, urlencode
+from functools import lru_cache
+from urllib.parse import quote
 
 from safelight.plex.media_paths import IMAGE_PATH_PATTERN, PART_PATH_PATTERN
 
@@ -74,5 +75,11 @@ def build_target(path: str, parameters: Parameters) -> str:
         raise RequestNotAllowedError("path or a parameter name is not in the allowlist")
     if "url" in parameters and not re.fullmatch(IMAGE_PATH_PATTERN, str(parameters["url"])):
         raise RequestNotAllowedError("url must be a thumbnail or part path")
-    # A filter's operator is part of its name: `year>>=2000` is sent as `year%3E%3E=2000`.
-    return f"{path}?{urlencode(parameters, quote_via=quote)}" if parameters else path
+    query = "&".join(map(_encode_parameter, parameters, parameters.values()))
+    return f"{path}?{query}" if query else path
+
+
+@lru_cache(maxsize=128)  # All but one parameter of a thumbnail request repeat.
+def _encode_parameter(name: str, value: str | int) -> str:
+    """A filter's operator is part of its name: `year>>=2000` is sent as `year%3E%3E=2000`."""
+    return f"{quote(name, safe='')}={quote(str(value), safe='')}"
