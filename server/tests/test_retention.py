@@ -8,7 +8,7 @@ from safelight.services import open_services
 def run_worker(build_settings):
     async def run_worker():
         async with open_services(build_settings()) as services:
-            await check_database(services.database)
+            await check_database(services.database)  # Yields, so that the deletion starts.
 
     return run_worker
 

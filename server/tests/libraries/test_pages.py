@@ -1,5 +1,8 @@
+import json
+
 import pytest
 
+from dev.fake_plex.faults import Fault
 from dev.fake_plex.library import Library
 from tests.support.backend import get_error, get_json, get_titles
 
@@ -41,6 +44,17 @@ async def test_playlist_is_paged_newest_first(client):
     page = await get_json(client, ITEMS_PATH, playlist=playlist["key"], start=1)
 
     assert (page["total"], get_titles(page["items"])) == (3, ["Eve", "Undated"])
+
+
+async def test_playlist_omits_the_items_of_other_libraries(client, plex):
+    rows = [
+        {"ratingKey": "7", "key": "/7", "type": "photo", "title": "Here", "librarySectionID": 1},
+        {"ratingKey": "8", "key": "/8", "type": "photo", "title": "Other", "librarySectionID": 2},
+    ]
+    body = json.dumps({"MediaContainer": {"size": 2, "Metadata": rows}})
+    plex.faults.add(Fault(kind="status", path="/playlists/5/items", status=200, body=body))
+
+    assert get_titles((await get_json(client, ITEMS_PATH, playlist="5"))["items"]) == ["Here"]
 
 
 @pytest.mark.parametrize(
