@@ -10,6 +10,7 @@ import type { MediaList } from '@/hooks/useMediaList';
 import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import type { MediaItem } from '@/services/api/types';
 import type { IndexRange } from '@/services/lists/paging';
+import { isPlaceholderItem } from '@/services/viewer/itemTraits';
 import { tw } from '@/styles/tw';
 
 import { ClipVideo } from './clip/ClipVideo';
@@ -51,7 +52,7 @@ export function Gallery({ list, range, initialIndex, thumbnailSize }: GalleryPro
   const playback = useClipPlayback(item?.kind === 'clip' && !isScrubbing ? item : undefined);
   const controls = useControlsVisibility(playback);
   const areControlsVisible = controls.isVisible && !infoItem;
-  const openInfo = () => setInfoItem(item);
+  const openInfo = () => setInfoItem(item && !isPlaceholderItem(item) ? item : undefined);
   const closeViewer = () => navigation.goBack();
 
   const gestures = usePagerGestures(pager, {
@@ -80,6 +81,7 @@ export function Gallery({ list, range, initialIndex, thumbnailSize }: GalleryPro
             state={images.getState(pageItem)}
             thumbnailSize={thumbnailSize}
             canLoad={!isScrubbing && (isCurrent || canPrefetch)}
+            isCurrent={isCurrent}
             isZoomed={index === zoomedIndex}
             onStateChange={images.updateState}
           />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -15,7 +15,7 @@ interface SeekBarProps {
   positionMs: number;
   durationMs: number;
   isEnabled: boolean;
-  /** Called while a finger is on the bar. */
+  /** Called while a finger drags the thumb. */
   onScrub: (positionMs: number) => void;
   onSeek: (positionMs: number) => void;
 }
@@ -23,13 +23,18 @@ interface SeekBarProps {
 export function SeekBar({ positionMs, durationMs, isEnabled, onScrub, onSeek }: SeekBarProps) {
   const [barWidth, setBarWidth] = useState(0);
   const trackWidth = Math.max(1, barWidth - THUMB_SIZE);
-  const touchPositionMs = useSharedValue<number | null>(null);
+  const thumbPositionMs = useSharedValue(positionMs);
+  const isTouched = useSharedValue(false);
 
-  function trackTouch({ x }: { x: number }) {
+  useEffect(() => {
+    if (!isTouched.get()) {
+      thumbPositionMs.set(positionMs);
+    }
+  }, [isTouched, thumbPositionMs, positionMs]);
+
+  function moveThumbTo(x: number) {
     'worklet';
-    const targetMs = clamp((x - THUMB_SIZE / 2) / trackWidth, 0, 1) * durationMs;
-    touchPositionMs.set(targetMs);
-    scheduleOnRN(onScrub, targetMs);
+    thumbPositionMs.set(clamp((x - THUMB_SIZE / 2) / trackWidth, 0, 1) * durationMs);
   }
 
   // `onBegin` and `onFinalize` also run for a tap, which never activates the pan.
@@ -37,22 +42,26 @@ export function SeekBar({ positionMs, durationMs, isEnabled, onScrub, onSeek }: 
     testID: 'seek-pan',
     enabled: isEnabled,
     minDistance: 1,
-    onBegin: trackTouch,
-    onUpdate: trackTouch,
+    onBegin: ({ x }) => {
+      'worklet';
+      isTouched.set(true);
+      moveThumbTo(x);
+    },
+    onUpdate: ({ x }) => {
+      'worklet';
+      moveThumbTo(x);
+      scheduleOnRN(onScrub, thumbPositionMs.get());
+    },
     onFinalize: () => {
       'worklet';
-      const targetMs = touchPositionMs.get();
-      touchPositionMs.set(null);
-      if (targetMs !== null) {
-        scheduleOnRN(onSeek, targetMs);
-      }
+      isTouched.set(false);
+      scheduleOnRN(onSeek, thumbPositionMs.get());
     },
   });
 
-  const fillStyle = useAnimatedStyle(() => {
-    const fraction = durationMs > 0 ? (touchPositionMs.get() ?? positionMs) / durationMs : 0;
-    return { width: Math.min(1, fraction) * trackWidth };
-  });
+  const fillStyle = useAnimatedStyle(() => ({
+    width: durationMs > 0 ? Math.min(1, thumbPositionMs.get() / durationMs) * trackWidth : 0,
+  }));
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     const stepMs = actionName === 'increment' ? ACCESSIBILITY_STEP_MS : -ACCESSIBILITY_STEP_MS;

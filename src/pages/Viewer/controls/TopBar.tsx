@@ -37,7 +37,7 @@ export function TopBar({ item, positionText, onBack }: TopBarProps) {
             <AppText variant="caption" numberOfLines={1} style={tw`shrink`}>
               {subtitle}
             </AppText>
-            <AppText variant="caption">
+            <AppText variant="caption" style={tw`shrink-0`}>
               {subtitle && positionText ? ` · ${positionText}` : positionText}
             </AppText>
           </View>

@@ -1,25 +1,15 @@
 import { Image } from 'expo-image';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { PixelRatio, View } from 'react-native';
 
-import { useAppContainer } from '@/hooks/useAppContainer';
 import { useMediaAccess } from '@/hooks/useSelectedLibrary';
-import {
-  getFullImageSource,
-  getOriginalSource,
-  getThumbnailSource,
-} from '@/services/api/mediaSources';
+import { getThumbnailSource } from '@/services/api/mediaSources';
 import type { MediaItem } from '@/services/api/types';
-import { getScreenPixelSize, getZoomPixelSize } from '@/services/viewer/imageSizes';
 import { isGif } from '@/services/viewer/itemTraits';
-import { getFittedSize } from '@/services/viewer/zoom';
 import { tw } from '@/styles/tw';
 
-import { useViewport } from '../useViewport';
+import { ScreenImage, ZoomImage } from './FullImages';
 import type { ImageState, ImageStates } from './useImageStates';
-
-/** The native disk caches ignore `Cache-Control`, so they would keep a fallback image as final. */
-const FULL_IMAGE_CACHE_POLICY = 'memory';
 
 interface ProgressiveImageProps {
   item: MediaItem;
@@ -28,6 +18,7 @@ interface ProgressiveImageProps {
   thumbnailSize: number;
   /** While false, the request for the screen-sized image is cancelled. A loaded one stays. */
   canLoad: boolean;
+  isCurrent: boolean;
   isZoomed: boolean;
   onStateChange: ImageStates['updateState'];
 }
@@ -38,6 +29,7 @@ export const ProgressiveImage = memo(function ProgressiveImage({
   state: { status, hasThumbnail },
   thumbnailSize,
   canLoad,
+  isCurrent,
   isZoomed,
   onStateChange,
 }: ProgressiveImageProps) {
@@ -53,6 +45,13 @@ export const ProgressiveImage = memo(function ProgressiveImage({
   const needsThumbnail = !isLoaded || (hasThumbnail && !isGif(item));
 
   useEffect(() => () => onStateChange(ratingKey, null), [onStateChange, ratingKey]);
+
+  const retryFailedPrefetch = useEffectEvent(() => {
+    if (isCurrent && status === 'failed') {
+      onStateChange(ratingKey, { status: 'loading' });
+    }
+  });
+  useEffect(() => retryFailedPrefetch(), [isCurrent]);
 
   return (
     <View style={tw`absolute inset-0 items-center justify-center`}>
@@ -70,6 +69,7 @@ export const ProgressiveImage = memo(function ProgressiveImage({
       {(isLoaded || (status === 'loading' && canLoad)) && (
         <ScreenImage
           item={item}
+          priority={isCurrent ? 'high' : 'normal'}
           onSettled={nextStatus => onStateChange(ratingKey, { status: nextStatus })}
         />
       )}
@@ -77,79 +77,3 @@ export const ProgressiveImage = memo(function ProgressiveImage({
     </View>
   );
 });
-
-interface ScreenImageProps {
-  item: MediaItem;
-  onSettled: (status: 'loaded' | 'failed') => void;
-}
-
-/** A GIF loads its original, because a conversion is a still. The still is its fallback. */
-function ScreenImage({ item, onSettled }: ScreenImageProps) {
-  const access = useMediaAccess();
-  const { analytics } = useAppContainer();
-  const [hasOriginalFailed, setHasOriginalFailed] = useState(false);
-  const originalPath = isGif(item) && !hasOriginalFailed ? item.partPath : null;
-  const { width } = getScreenPixelSize(item, useViewport(), PixelRatio.get());
-  const source = useMemo(
-    () =>
-      originalPath
-        ? getOriginalSource(access, originalPath)
-        : getFullImageSource(access, item, width),
-    [access, item, originalPath, width],
-  );
-
-  function handleError() {
-    if (originalPath) {
-      setHasOriginalFailed(true);
-    } else {
-      analytics.trackError('image_failed');
-      onSettled('failed');
-    }
-  }
-
-  return (
-    <Image
-      testID="screen-image"
-      accessibilityLabel=""
-      source={source}
-      contentFit="contain"
-      cachePolicy={FULL_IMAGE_CACHE_POLICY}
-      priority="high"
-      onLoad={() => onSettled('loaded')}
-      onError={handleError}
-      style={tw`absolute inset-0`}
-    />
-  );
-}
-
-/**
- * expo-image downscales a bitmap to its view's size, so this view is laid out at the zoomed size
- * and scaled down. Unlike `allowDownscaling={false}`, that also bounds a fallback original.
- */
-function ZoomImage({ item }: { item: MediaItem }) {
-  const access = useMediaAccess();
-  const fittedSize = getFittedSize(item, useViewport());
-  const { width, height } = getZoomPixelSize(item);
-  const source = useMemo(() => getFullImageSource(access, item, width), [access, item, width]);
-  const enlargement =
-    Math.min(width / fittedSize.width, height / fittedSize.height) / PixelRatio.get();
-
-  if (enlargement <= 1) {
-    return null;
-  }
-  return (
-    <Image
-      testID="zoom-image"
-      accessibilityLabel=""
-      source={source}
-      contentFit="contain"
-      cachePolicy={FULL_IMAGE_CACHE_POLICY}
-      priority="high"
-      style={{
-        width: fittedSize.width * enlargement,
-        height: fittedSize.height * enlargement,
-        transform: [{ scale: 1 / enlargement }],
-      }}
-    />
-  );
-}

@@ -31,8 +31,10 @@ export function useImageStates(): ImageStates {
   }, []);
 
   return {
-    getState: ({ ratingKey, partPath, thumbPath }) =>
-      partPath || thumbPath ? (states[ratingKey] ?? INITIAL_STATE) : NO_IMAGE_STATE,
+    getState({ ratingKey, kind, partPath, thumbPath }) {
+      const hasImage = thumbPath !== null || (kind === 'photo' && partPath !== null);
+      return hasImage ? (states[ratingKey] ?? INITIAL_STATE) : NO_IMAGE_STATE;
+    },
     updateState,
   };
 }

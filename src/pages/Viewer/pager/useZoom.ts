@@ -100,7 +100,7 @@ export function useZoom(
       animateTo(IDENTITY_TRANSFORM);
     }
   });
-  useEffect(() => resetZoom(), [index, viewport]);
+  useEffect(() => resetZoom(), [index, item, viewport]);
 
   return {
     values: { scale, x, y, pageIndex },

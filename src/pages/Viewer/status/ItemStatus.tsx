@@ -41,8 +41,12 @@ export function ItemStatus({ pager, images, playback, areControlsVisible }: Item
       <LoadingIndicator />
     );
   }
-  if (playback) {
-    return <ClipStatus clip={item} playback={playback} areControlsVisible={areControlsVisible} />;
+  if (item.kind === 'clip') {
+    return (
+      playback && (
+        <ClipStatus clip={item} playback={playback} areControlsVisible={areControlsVisible} />
+      )
+    );
   }
 
   const { status, hasThumbnail } = images.getState(item);
@@ -86,6 +90,9 @@ function ItemFailure({ item, error, hasPreview = false, onRetry }: ItemFailurePr
 
   useEffect(() => onlineManager.subscribe(isOnline => isOnline && onRetry()), [onRetry]);
 
+  if (!text) {
+    return !hasPreview && <LoadingIndicator />;
+  }
   if (!hasPreview) {
     return <FailureMessage text={text} onRetry={onRetry} />;
   }

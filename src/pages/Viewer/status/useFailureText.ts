@@ -26,20 +26,25 @@ const TRANSCODE_FAILURE: FailureText = {
 
 /**
  * An image or a player reports no cause. Without an API `error`, a request for the item's details
- * tells a bad file from a removed item or a lost connection.
+ * tells a bad file from a removed item or a lost connection. Returns undefined during that request.
  */
-export function useFailureText(item: MediaItem, error?: unknown): FailureText {
+export function useFailureText(item: MediaItem, error?: unknown): FailureText | undefined {
   const { server } = useSelectedLibrary();
   const errorCode = getErrorCode(error);
-  const { error: detailError } = useQuery({
+  const { error: detailError, isFetching } = useQuery({
     ...getItemDetailQuery(useLibraryContext(), item.ratingKey),
     enabled: errorCode === undefined && !isPlaceholderItem(item),
     staleTime: 0,
     retry: false,
+    refetchInterval: false,
+    refetchOnWindowFocus: false,
   });
 
   if (errorCode === 'transcode_unavailable') {
     return TRANSCODE_FAILURE;
+  }
+  if (isFetching) {
+    return undefined;
   }
   const cause = errorCode ? error : detailError;
   if (cause) {
