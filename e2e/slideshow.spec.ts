@@ -24,14 +24,18 @@ test('acceptance 5: a corrupt file is skipped with no blank frame and no stall',
   page,
 }) => {
   await app.open({ settings: { slideshowIntervalSec: 2 } });
-  await playUnsortedFolder(app, 'Recovered');
+  await app.openFolder('Unsorted', 'Recovered');
+  const recording = recordFrames(page, 'Recovered 5');
 
-  const { changes, frameCount, blankFrameCount } = await recordFrames(
-    getSlide(page, 'Recovered'),
+  await app.getButton('Slideshow').tap();
+
+  const { changes, frameCount, blankFrameCount } = await recording;
+  expect(changes.map(change => change.title)).toEqual([
+    'Recovered 1',
+    'Recovered 2',
+    'Recovered 4',
     'Recovered 5',
-  );
-
-  expect(changes.map(change => change.title)).toEqual([1, 2, 4, 5].map(n => `Recovered ${n}`));
+  ]);
   expect(changes[2].timeMs - changes[1].timeMs).toBeLessThan(MAX_SLIDE_DURATION_MS);
   expect(frameCount).toBeGreaterThan(20);
   expect(blankFrameCount).toBe(0);

@@ -31,7 +31,7 @@ export async function renderSlideshowSource({
   }
   const app = await renderApp({ backend, services, settings });
 
-  async function press(name: string, role = 'button') {
+  async function press(name: string | RegExp, role = 'button') {
     await app.user.press(await screen.findByRole(role, { name }));
     await advanceTime(0);
   }

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export interface FrameRecord {
   frameCount: number;
@@ -8,9 +8,12 @@ export interface FrameRecord {
   changes: { title: string; timeMs: number }[];
 }
 
-/** Samples every animation frame, from the first opaque slide until `lastTitle` has faded in. */
-export function recordFrames(slide: Locator, lastTitle: string): Promise<FrameRecord> {
-  return slide.evaluate(async (element, expectedLastTitle) => {
+/**
+ * Samples every animation frame, from the first opaque slide until `lastTitle` has faded in.
+ * Call it before the slideshow starts.
+ */
+export function recordFrames(page: Page, lastTitle: string): Promise<FrameRecord> {
+  return page.evaluate(async expectedLastTitle => {
     const record: FrameRecord = { frameCount: 0, blankFrameCount: 0, changes: [] };
     const hasOpaquePhoto = () =>
       [...document.querySelectorAll('[data-testid="slide"]')].some(layer => {
@@ -20,8 +23,10 @@ export function recordFrames(slide: Locator, lastTitle: string): Promise<FrameRe
 
     for (let endMs = Infinity; performance.now() < endMs;) {
       const timeMs = await new Promise(requestAnimationFrame);
-      const [title = ''] = element.ariaLabel?.split(', ') ?? [];
-      if (title !== record.changes.at(-1)?.title) {
+      const title = document
+        .querySelector('[data-testid="current-slide"]')
+        ?.ariaLabel?.split(', ')[0];
+      if (title && title !== record.changes.at(-1)?.title) {
         record.changes.push({ title, timeMs });
         endMs = title === expectedLastTitle ? timeMs + 1_000 : Infinity;
       }

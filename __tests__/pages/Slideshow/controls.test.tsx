@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
@@ -32,6 +32,16 @@ test('the controls hide after 3 s', async () => {
   expect(queryPauseButton()).toBeOnTheScreen();
   await advanceTime(300);
   expect(queryPauseButton()).toBeNull();
+});
+
+test('touching a control restarts the 3 s', async () => {
+  await renderSlideshow();
+  await advanceTime(2_000);
+
+  await fireEvent(screen.getByRole('switch', { name: 'Loop' }), 'startShouldSetResponderCapture');
+  await advanceTime(2_000);
+
+  expect(queryPauseButton()).toBeOnTheScreen();
 });
 
 test('a tap on the slide shows hidden controls', async () => {

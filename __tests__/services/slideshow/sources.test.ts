@@ -151,3 +151,29 @@ test('a photo added since the folder was cached is played', async () => {
 
   expect(shownTitles).toEqual(['Photo 0', 'Added']);
 });
+
+test('a page request that another screen cancels is sent again', async () => {
+  const { backend, queryClient, shownTitles, start } = await createPlayerFixture(buildPhotos(1));
+  const releaseResponses = backend.holdResponses(ITEMS_ROUTE);
+  await start();
+
+  await queryClient.cancelQueries();
+  releaseResponses();
+  await advanceTimers(0);
+
+  expect(shownTitles).toEqual(['Photo 0']);
+});
+
+test.each(['tag', 'playlist'] as const)('a %s plays its own items', async kind => {
+  const { backend, shownTitles, start } = await createPlayerFixture(library, {
+    list: { kind, key: 'summer' },
+  });
+  backend.collections = [
+    { kind, key: 'summer', title: 'Summer', thumbPath: null, items: library.slice(-2) },
+  ];
+
+  await start();
+  await advanceTimers(MINUTE_MS);
+
+  expect(shownTitles).toEqual(['Summit', 'Garden']);
+});

@@ -34,7 +34,12 @@ export const StageLayer = memo(function StageLayer({ layer, zIndex, fadeMs }: St
   }, [opacity, isVisible, fadeMs]);
 
   return (
-    <Animated.View testID="slide" style={[tw`absolute inset-0 bg-page`, { zIndex }, fadeStyle]}>
+    <Animated.View
+      testID="slide"
+      // Otherwise Android fades each child separately, and the black background dims the photo.
+      needsOffscreenAlphaCompositing
+      style={[tw`absolute inset-0 bg-page`, { zIndex }, fadeStyle]}
+    >
       {backdropSource && (
         <Image
           alt=""

@@ -51,7 +51,7 @@ export function ConnectTvSheet({ onClosed }: { onClosed: () => void }) {
 function MethodRow({ icon, title, instructions }: ConnectionMethod) {
   return (
     <View accessible style={tw`flex-row items-center gap-4 rounded-group bg-primary/5 p-4`}>
-      <Icon name={icon} size={24} color="highlight" />
+      <Icon name={icon} size={24} color="secondary" />
       <View style={tw`flex-1`}>
         <AppText isBold>{title}</AppText>
         <AppText variant="label" color="secondary">

@@ -12,9 +12,9 @@ export function Panel({ leading, trailing }: { leading: ReactNode; trailing: Rea
   return (
     <View
       style={[
-        tw`w-full self-center rounded-sheet bg-sheet/90`,
+        tw`w-full self-center rounded-sheet bg-sheet/95`,
         isShort
-          ? tw`max-w-160 flex-row items-center gap-3 px-3 py-2`
+          ? tw`max-w-160 flex-row items-center gap-4 px-3 py-2`
           : tw`max-w-105 gap-3 p-4 pb-3`,
       ]}
     >

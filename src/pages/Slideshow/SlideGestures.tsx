@@ -36,6 +36,7 @@ export function SlideGestures({ player, onTap }: SlideGesturesProps) {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={tw`absolute inset-0`}>
         <Pressable
+          testID="current-slide"
           role="img"
           aria-label={item && getItemLabel(item)}
           onPress={onTap}

@@ -28,6 +28,9 @@ export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
   const isPaused = useStore(player.store, state => state.isPaused);
   const hasSlide = useStore(player.store, state => state.currentItem !== undefined);
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const isInProgress = status === 'loading' || status === 'showing';
+  // Locking the phone can freeze the TV, so a paused presentation keeps it awake too.
+  const shouldStayAwake = isInProgress && (!isPaused || tv.isPresenting);
 
   const header = <SlideshowHeader title={params.title} player={player} tv={tv} />;
   const panel =
@@ -54,7 +57,7 @@ export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
         <OptionsSheet isDated={isDatedList(params.list)} onClosed={() => setIsOptionsOpen(false)} />
       )}
       {tv.isAwaitingDisplay && <ConnectTvSheet onClosed={tv.stop} />}
-      {(status === 'loading' || status === 'showing') && !isPaused && <KeepAwake />}
+      {shouldStayAwake && <KeepAwake />}
     </View>
   );
 }

@@ -6,7 +6,8 @@ const PROBE_TIMEOUT_MS = 10_000;
 
 /** Tells a bad file from a lost connection: on a phone, image and video errors carry no cause. */
 export class ConnectionMonitor {
-  private isLost = false;
+  /** The requests whose last attempt failed. The connection is lost while there is one. */
+  private readonly failingRequests = new Set<() => Promise<unknown>>();
   private recoveryCount = 0;
 
   /** `probeServer` sends an uncached JSON request that reaches the Plex server. */
@@ -17,21 +18,15 @@ export class ConnectionMonitor {
 
   /** Repeats `request` while it fails with an `ApiError` that a reconnection can fix. */
   async retryRequest<Value>(request: () => Promise<Value>, signal: AbortSignal): Promise<Value> {
-    for (let attempt = 0; ; attempt++) {
-      signal.throwIfAborted();
-      try {
-        const value = await request();
-        // A first attempt proves nothing, because a cache may have answered it.
-        if (attempt > 0) {
-          this.setLost(false);
-        }
-        return value;
-      } catch (error) {
-        if (signal.aborted || !isRecoverableError(error)) {
-          throw error;
-        }
-        this.setLost(true);
-        await new Promise(resolve => setTimeout(resolve, RECONNECT_INTERVAL_MS));
+    try {
+      const value = await this.repeatUntilAnswered(request, signal);
+      if (this.failingRequests.has(request)) {
+        this.recoveryCount += 1;
+      }
+      return value;
+    } finally {
+      if (this.failingRequests.delete(request)) {
+        this.onChange(this.failingRequests.size > 0);
       }
     }
   }
@@ -46,16 +41,26 @@ export class ConnectionMonitor {
 
     return async () => {
       await this.retryRequest(probe, signal);
-      this.setLost(false);
       return this.recoveryCount > initialRecoveryCount;
     };
   }
 
-  private setLost(isLost: boolean): void {
-    if (isLost !== this.isLost) {
-      this.isLost = isLost;
-      this.recoveryCount += isLost ? 0 : 1;
-      this.onChange(isLost);
+  private async repeatUntilAnswered<Value>(
+    request: () => Promise<Value>,
+    signal: AbortSignal,
+  ): Promise<Value> {
+    while (true) {
+      signal.throwIfAborted();
+      try {
+        return await request();
+      } catch (error) {
+        if (signal.aborted || !isRecoverableError(error)) {
+          throw error;
+        }
+      }
+      this.failingRequests.add(request);
+      this.onChange(true);
+      await new Promise(resolve => setTimeout(resolve, RECONNECT_INTERVAL_MS));
     }
   }
 }

@@ -98,7 +98,7 @@ export class SlideshowPlayer {
     this.sequenceLoader.clearAnchors();
     this.slideLoader.clearFailures();
     this.timer.setPaused(false);
-    this.store.setState({ status: 'loading', isWaiting: true, isPaused: false });
+    this.store.setState({ status: 'loading', isPaused: false });
     void this.loadSequence();
   }
 
@@ -115,8 +115,12 @@ export class SlideshowPlayer {
       signal.throwIfAborted();
       this.sequenceLoad = undefined;
       this.store.setState({ foundItemCount: undefined });
-      this.queue ??= this.createQueue(sequence);
-      this.queue.replaceSequence(sequence);
+      if (this.queue) {
+        this.queue.replaceSequence(sequence);
+      } else {
+        this.queue = this.createQueue(sequence);
+        this.queue.update();
+      }
     } catch (error) {
       if (!signal.aborted) {
         this.failSlideshow(error);
@@ -142,6 +146,7 @@ export class SlideshowPlayer {
     const { status, isPaused, shownCount } = this.store.getState();
     this.timer.start(slide, this.options.intervalMs);
     this.output?.surface.showSlide(slide, this.options.fadeMs);
+    // Ending or failing pauses the surface without changing `isPaused`.
     if (status !== 'showing') {
       this.output?.surface.setPaused(isPaused);
     }
@@ -182,6 +187,7 @@ export class SlideshowPlayer {
   private discardQueue(): void {
     this.stopPlayback();
     this.queue = undefined;
+    this.store.setState({ isWaiting: true, foundItemCount: undefined });
   }
 
   private stopPlayback(): void {
