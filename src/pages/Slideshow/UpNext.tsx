@@ -16,7 +16,8 @@ const SLOT_COUNT = 2;
 
 /** The preloaded slides. Empty slots keep the layout still while they load. */
 export function UpNext({ player }: { player: SlideshowPlayer }) {
-  const items = useStore(player.store, state => state.upcomingItems);
+  const { upcomingItems, slideNumber, total } = useStore(player.store);
+  const isLastSlide = upcomingItems.length === 0 && slideNumber === total;
 
   return (
     <View style={tw`gap-2`}>
@@ -25,22 +26,31 @@ export function UpNext({ player }: { player: SlideshowPlayer }) {
       </AppText>
       <View style={tw`flex-row gap-3`}>
         {times(SLOT_COUNT, index => (
-          <Slot key={index} item={items[index]} />
+          <View key={index} style={tw`aspect-video flex-1`}>
+            {upcomingItems[index] && <UpcomingCard item={upcomingItems[index]} />}
+          </View>
         ))}
+        {isLastSlide && (
+          <View style={tw`absolute inset-0 items-center justify-center rounded-card bg-sheet`}>
+            <AppText variant="label" color="secondary">
+              No more slides
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
-function Slot({ item }: { item: MediaItem | undefined }) {
+function UpcomingCard({ item }: { item: MediaItem }) {
   return (
     <View
-      accessible={item !== undefined}
-      aria-label={item && getItemLabel(item)}
-      style={tw`aspect-video flex-1 overflow-hidden rounded-card bg-sheet`}
+      accessible
+      aria-label={getItemLabel(item)}
+      style={tw`flex-1 overflow-hidden rounded-card bg-card`}
     >
-      {item && <SlidePreview item={item} contentFit="cover" />}
-      {item?.kind === 'clip' && (
+      <SlidePreview item={item} contentFit="cover" />
+      {item.kind === 'clip' && (
         <CornerBadge
           icon="play"
           label={formatDuration(item.durationMs ?? 0)}
