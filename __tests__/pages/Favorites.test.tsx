@@ -4,6 +4,7 @@ import type { MediaItem } from '@/services/api/types';
 import { insertFavorites, selectFavorites } from '@/services/database/favorites';
 import {
   getHeadings,
+  getViewerPager,
   openTab,
   pressButton,
   renderTab,
@@ -57,6 +58,28 @@ test('favorites are listed after an offline cold start', async () => {
 
   expect(getTileTitles()).toEqual(['Waterfall', 'Beach']);
   expect(screen.queryByText('Unavailable')).toBeNull();
+});
+
+test('a favorite opens in the Viewer without the server', async () => {
+  const { services } = await renderWithFavorites([beach, snow]);
+  await setNetwork(services, { isOnline: false });
+  await openTab('Favorites');
+
+  await pressButton('Beach, 2 July 2023');
+
+  expect(getViewerPager()).toHaveAccessibilityValue({ text: 'Beach, 2 July 2023, 2 of 2' });
+});
+
+test('an item unfavorited in the Viewer stays until the Viewer closes', async () => {
+  await renderWithFavorites([beach, snow]);
+  await openTab('Favorites');
+  await pressButton('Snow, 2 July 2023');
+
+  await pressButton('Favorite');
+  expect(getViewerPager()).toHaveAccessibilityValue({ text: 'Snow, 2 July 2023, 1 of 2' });
+
+  await pressButton('Back');
+  expect(getTileTitles()).toEqual(['Beach']);
 });
 
 test('a favorite that Plex reports missing is "Unavailable" and can be removed', async () => {

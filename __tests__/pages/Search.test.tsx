@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import { flushRequests, getHeadings, pressButton, renderTab } from '@tests/support/browsing';
+import {
+  flushRequests,
+  getHeadings,
+  getViewerPager,
+  pressButton,
+  renderTab,
+} from '@tests/support/browsing';
 import { buildClip, buildFolder, buildPhoto, buildPhotos } from '@tests/support/builders';
 import { advanceTime } from '@tests/support/device';
 import { FakeBackend } from '@tests/support/fakeBackend';
@@ -111,6 +117,7 @@ test('a truncated result says so', async () => {
   await searchText('photo');
 
   expect(screen.getByText(/more matches than can be shown/)).toBeOnTheScreen();
+  expect(screen.getByText('500+')).toBeOnTheScreen();
 });
 
 test('"See all" opens every matching photo', async () => {
@@ -137,6 +144,15 @@ test('"See all" opens every matching collection', async () => {
   await pressButton('See all collections');
 
   expect(screen.getAllByRole('button', { name: /, album$/ })).toHaveLength(5);
+});
+
+test('a photo opens in the Viewer among the matching photos', async () => {
+  await renderTab('Search', { items: [boats, ...buildPhotos(10)] });
+  await searchText('photo');
+
+  await pressButton('Photo 2, 2 July 2023');
+
+  expect(getViewerPager()).toHaveAccessibilityValue({ text: 'Photo 2, 2 July 2023, 3 of 10' });
 });
 
 test('a tag opens its grid', async () => {

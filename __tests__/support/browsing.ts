@@ -43,3 +43,7 @@ export async function setNetwork(services: FakeServices, state: Partial<NetworkS
 export function getHeadings(): string[] {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
+
+export function getViewerPager() {
+  return screen.getByRole('adjustable', { name: 'Photos and clips' });
+}

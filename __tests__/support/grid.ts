@@ -50,9 +50,9 @@ export function getTileTitles(): string[] {
   );
 }
 
-/** The grid's mounted images. Each one is a request, or a read of the image cache. */
-export function getGridImages() {
-  return screen.getByTestId('media-grid').queryAll(element => element.type.includes('ExpoImage'));
+/** The mounted images of the grid or a cell. Each is a request, or a read of the image cache. */
+export function getGridImages(container = screen.getByTestId('media-grid')) {
+  return container.queryAll(element => element.type.includes('ExpoImage'));
 }
 
 /** The `start` parameter of each page request, in order. */

@@ -7,6 +7,7 @@ import type { MediaItem } from '@/services/api/types';
 import { playSelectionHaptic } from '@/services/device/haptics';
 import type { CellMetrics } from '@/services/grid/gridLayout';
 import { getItemLabel } from '@/services/lists/itemLabel';
+import { isPlaceholderItem } from '@/services/viewer/itemTraits';
 import { tw } from '@/styles/tw';
 import { formatDuration } from '@/utils/format';
 
@@ -37,6 +38,9 @@ export const MediaTile = memo(function MediaTile({
   const isSelected = useStore(selection, state => state.selectedItems.has(item.ratingKey));
 
   function toggleSelection() {
+    if (isPlaceholderItem(item)) {
+      return;
+    }
     playSelectionHaptic();
     selection.getState().toggleItem(item);
   }

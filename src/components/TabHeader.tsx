@@ -9,14 +9,16 @@ import { LibrarySwitcher } from './LibrarySwitcher';
 
 interface TabHeaderProps {
   title: string;
-  /** An active filter's control, shown beside the title in place of the library switcher. */
-  filter?: ReactNode;
+  /** Replaces the library switcher below the title. `null` shows nothing. */
+  subtitle?: ReactNode;
+  /** Shown beside the title. */
+  accessory?: ReactNode;
   /** Actions at the trailing edge. */
   children?: ReactNode;
 }
 
 /** The header of a tab's first page. On tablets the sidebar switches libraries instead. */
-export function TabHeader({ title, filter, children }: TabHeaderProps) {
+export function TabHeader({ title, subtitle, accessory, children }: TabHeaderProps) {
   const hasSidebar = useHasSidebar();
 
   return (
@@ -25,9 +27,9 @@ export function TabHeader({ title, filter, children }: TabHeaderProps) {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        {!hasSidebar && !filter && <LibrarySwitcher />}
+        {subtitle === undefined && !hasSidebar ? <LibrarySwitcher /> : subtitle}
       </View>
-      {filter}
+      {accessory}
       <View style={tw`grow flex-row items-center justify-end gap-2`}>{children}</View>
     </View>
   );

@@ -40,7 +40,6 @@ function RemoteThumbnail({
   fallbackIcon,
 }: Required<ThumbnailProps> & { path: string }) {
   const access = useMediaAccess();
-  const isPaused = use(ThumbnailsPausedContext);
   const isMotionReduced = useReducedMotion();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const retry = useCallback(() => setStatus('loading'), []);
@@ -52,7 +51,8 @@ function RemoteThumbnail({
   if (status === 'failed') {
     return <FailedThumbnail icon={fallbackIcon} onRetry={retry} />;
   }
-  if (status === 'loading' && isPaused) {
+  // Reading the context conditionally keeps loaded thumbnails from re-rendering when it changes.
+  if (status === 'loading' && use(ThumbnailsPausedContext)) {
     return null;
   }
   return (

@@ -113,7 +113,7 @@ test.each([
     await scrollGridToItem(30);
     await advanceTime(100);
 
-    expect(getTileTitles()).toContain('Photo 44');
-    expect(getTileTitles().includes('Photo 54')).toBe(isPrefetchExpected);
+    expect(getGridImages(await findCell('Photo 44'))).toHaveLength(1);
+    expect(getGridImages(await findCell('Photo 45'))).toHaveLength(isPrefetchExpected ? 1 : 0);
   },
 );

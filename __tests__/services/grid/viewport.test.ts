@@ -1,5 +1,10 @@
 import { createGridLayout } from '@/services/grid/gridLayout';
-import { getAnchoredOffset, getVisibleRange } from '@/services/grid/viewport';
+import {
+  getAnchoredOffset,
+  getThumbnailRange,
+  getVisibleRange,
+  moveViewport,
+} from '@/services/grid/viewport';
 
 import { buildMetrics, buildSection } from './builders';
 
@@ -16,6 +21,18 @@ test('partly visible rows are in the visible range', () => {
 
 test('an offset rounded down to a pixel does not make the row above visible', () => {
   expect(getVisibleRange(layout, offsetOfItem90 - 0.4, 200).firstIndex).toBe(90);
+});
+
+test.each([
+  ['a scroll down', 303, { firstIndex: 303, lastIndex: Infinity }],
+  ['a scroll up', 297, { firstIndex: 0, lastIndex: 311 }],
+  ['a jump up', 90, { firstIndex: 90, lastIndex: Infinity }],
+])('after %s to item %i, the thumbnails of %o may load', (_case, firstIndex, expectedRange) => {
+  const viewport = { visibleRange: { firstIndex: 300, lastIndex: 314 }, isScrollingUp: false };
+
+  const nextViewport = moveViewport(viewport, { firstIndex, lastIndex: firstIndex + 14 });
+
+  expect(getThumbnailRange(nextViewport, true)).toEqual(expectedRange);
 });
 
 test.each([2, 5, 6])('a change to %i columns keeps the first visible item', columnCount => {

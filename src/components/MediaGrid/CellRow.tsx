@@ -17,7 +17,9 @@ interface CellProps {
 
 export function CellRow({ kind, metrics, children }: CellProps & { children: ReactNode }) {
   return (
-    <View style={[tw`flex-row`, ROW_STYLES[kind], { height: metrics.rowHeight }]}>{children}</View>
+    <View style={[tw`flex-row bg-page`, ROW_STYLES[kind], { height: metrics.rowHeight }]}>
+      {children}
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import range from 'lodash/range';
 import {
-  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -9,11 +8,12 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { VirtualizedList } from 'react-native';
+import { View, VirtualizedList } from 'react-native';
 
 import { useFavoriteKeys } from '@/hooks/useFavorites';
 import { usePageInsets } from '@/hooks/useLayout';
 import type { MediaList } from '@/hooks/useMediaList';
+import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import type { MediaItem } from '@/services/api/types';
 import {
   createGridLayout,
@@ -21,19 +21,24 @@ import {
   type GridRow,
   type GridSection,
 } from '@/services/grid/gridLayout';
+import { getThumbnailRange } from '@/services/grid/viewport';
 import type { IndexRange } from '@/services/lists/paging';
+import { tw } from '@/styles/tw';
 
 import type { MediaTileProps } from '../MediaTile';
 import { PullToRefresh } from '../PullToRefresh';
 import { SectionTitle } from '../SectionTitle';
 import { ThumbnailsPausedContext } from '../Thumbnail';
+import { GridSkeleton } from './GridSkeleton';
 import { ItemRow } from './ItemRow';
 import { PinchToResize } from './PinchToResize';
 import { RetryCell } from './RetryCell';
 import { useGridMetrics } from './useGridMetrics';
 import { useGridViewport } from './useGridViewport';
-import { useListWindowSize } from './useListWindowSize';
 import { useViewerLink } from './useViewerLink';
+
+/** The height of the mounted rows, in viewports. */
+const WINDOW_SIZE = 3;
 
 export interface GridHandle {
   scrollToItem: (index: number) => void;
@@ -70,7 +75,7 @@ export function VirtualGrid({
 }: VirtualGridProps) {
   const { descriptor, loadRange } = list;
   const isFocused = useIsFocused();
-  const windowSize = useListWindowSize();
+  const isPrefetchAllowed = useIsPrefetchAllowed();
   const bottomInset = usePageInsets().bottom;
   const favoriteKeys = useFavoriteKeys();
 
@@ -80,8 +85,9 @@ export function VirtualGrid({
     () => createGridLayout(sections, metrics, headerHeight),
     [sections, metrics, headerHeight],
   );
-  const { listRef, viewportHeight, visibleRange, scrollHandlers, scrollToItem, revealItem } =
+  const { listRef, viewportHeight, viewport, scrollHandlers, scrollToItem, revealItem } =
     useGridViewport(layout);
+  const { visibleRange } = viewport;
   const openViewer = useViewerLink(descriptor, metrics.tile.cellWidth, revealItem);
   useImperativeHandle(ref, () => ({ scrollToItem }));
   useScrollToTop(listRef);
@@ -93,16 +99,28 @@ export function VirtualGrid({
     }
   }, [isLoadingPaused, loadRange, visibleRange]);
 
+  const thumbnailRange = getThumbnailRange(viewport, isPrefetchAllowed);
+  const areThumbnailsPaused = (itemIndex: number) =>
+    isLoadingPaused ||
+    !isFocused ||
+    itemIndex < thumbnailRange.firstIndex ||
+    itemIndex > thumbnailRange.lastIndex;
+
   const retryRowOffset = findRetryRow(list, layout, visibleRange)?.offset;
-  const renderRow = useCallback(
-    ({ item: row }: { item: GridRow }) => {
-      if (row.kind === 'title') {
-        return <SectionTitle title={row.section.title} detail={row.section.detail} />;
-      }
-      if (row.offset === retryRowOffset) {
-        return <RetryCell height={row.height} onRetry={list.retryFailedPages} />;
-      }
+
+  function renderRow({ item: row }: { item: GridRow }) {
+    if (row.kind === 'title') {
       return (
+        <View style={tw`bg-page`}>
+          <SectionTitle title={row.section.title} detail={row.section.detail} />
+        </View>
+      );
+    }
+    if (row.offset === retryRowOffset) {
+      return <RetryCell height={row.height} onRetry={list.retryFailedPages} />;
+    }
+    return (
+      <ThumbnailsPausedContext value={areThumbnailsPaused(row.firstIndex)}>
         <ItemRow
           kind={row.kind}
           getItem={list.getItem}
@@ -114,13 +132,19 @@ export function VirtualGrid({
           onOpenItem={openViewer}
           onOpenFolder={onOpenFolder}
         />
-      );
-    },
-    [list, metrics, favoriteKeys, retryRowOffset, Tile, openViewer, onOpenFolder],
-  );
+      </ThumbnailsPausedContext>
+    );
+  }
 
   return (
-    <ThumbnailsPausedContext value={isLoadingPaused || !isFocused}>
+    // Each row has its own value; this one applies to the header.
+    <ThumbnailsPausedContext value={areThumbnailsPaused(0)}>
+      {/* Rows mount a frame after a jump. This shows in their place, so scrubbing does not flash. */}
+      {isLoadingPaused && (
+        <View aria-hidden style={tw`absolute inset-0`}>
+          <GridSkeleton cellKind="tile" width={width} />
+        </View>
+      )}
       <PinchToResize>
         <VirtualizedList
           ref={listRef}
@@ -132,11 +156,14 @@ export function VirtualGrid({
           keyExtractor={getRowKey}
           renderItem={renderRow}
           ListHeaderComponent={header?.element}
+          ListHeaderComponentStyle={tw`bg-page`}
+          ListFooterComponent={<View />}
+          ListFooterComponentStyle={[tw`grow bg-page`, { minHeight: bottomInset }]}
           initialNumToRender={Math.ceil(viewportHeight / metrics.tile.rowHeight) + 1}
-          windowSize={windowSize}
+          windowSize={WINDOW_SIZE}
           scrollEventThrottle={16}
           showsVerticalScrollIndicator={showsScrollIndicator}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
+          contentContainerStyle={tw`grow`}
           refreshControl={<PullToRefresh onRefresh={list.refresh} />}
           {...scrollHandlers}
         />

@@ -6,11 +6,15 @@ import {
   type NativeSyntheticEvent,
   type VirtualizedListInstance,
 } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { usePageInsets } from '@/hooks/useLayout';
 import type { GridLayout } from '@/services/grid/gridLayout';
-import { getAnchoredOffset, getVisibleRange } from '@/services/grid/viewport';
+import {
+  getAnchoredOffset,
+  getVisibleRange,
+  moveViewport,
+  type Viewport,
+} from '@/services/grid/viewport';
 
 /** Tracks which items are visible, and keeps the first of them in place when `layout` changes. */
 export function useGridViewport(layout: GridLayout) {
@@ -20,15 +24,16 @@ export function useGridViewport(layout: GridLayout) {
   const previousLayoutRef = useRef(layout);
   const bottomInset = usePageInsets().bottom;
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
-  const [visibleRange, setVisibleRange] = useState(() =>
-    getVisibleRange(layout, 0, viewportHeight),
-  );
+  const [viewport, setViewport] = useState<Viewport>(() => ({
+    visibleRange: getVisibleRange(layout, 0, viewportHeight),
+    isScrollingUp: false,
+  }));
 
   const trackOffset = useCallback(
     (offset: number) => {
       scrollOffsetRef.current = offset;
       const range = getVisibleRange(layout, offset, viewportHeight);
-      setVisibleRange(current => (shallow(current, range) ? current : range));
+      setViewport(current => moveViewport(current, range));
     },
     [layout, viewportHeight],
   );
@@ -92,5 +97,5 @@ export function useGridViewport(layout: GridLayout) {
     },
   };
 
-  return { listRef, viewportHeight, visibleRange, scrollHandlers, scrollToItem, revealItem };
+  return { listRef, viewportHeight, viewport, scrollHandlers, scrollToItem, revealItem };
 }

@@ -7,20 +7,18 @@ import { MediaGrid } from '@/components/MediaGrid';
 import { SlideshowButton } from '@/components/SlideshowButton';
 import { StackHeader } from '@/components/StackHeader';
 import { useMediaList } from '@/hooks/useMediaList';
+import type { GridSection } from '@/services/grid/gridLayout';
 import { createTileSection } from '@/services/grid/tileSection';
-import { SEARCH_GROUP_TITLES } from '@/services/search/searchText';
+import type { ListDescriptor } from '@/services/lists/listDescriptor';
+import { formatMatchCount, SEARCH_GROUP_TITLES } from '@/services/search/searchText';
 import type { PageProps } from '@/types/navigation';
 
 /** A list without folders: a tag, an album, a day or a group of search results. */
 export function CollectionPage({ route }: PageProps<'Collection'>) {
   const { title, list: descriptor } = route.params;
   const list = useMediaList(descriptor);
-  const sectionTitle =
-    descriptor.kind === 'search' ? SEARCH_GROUP_TITLES[descriptor.group] : undefined;
-  const sections = useMemo(
-    () => [createTileSection(list.total ?? 0, sectionTitle)],
-    [list.total, sectionTitle],
-  );
+  const { total = 0 } = list;
+  const sections = useMemo(() => [createSection(descriptor, total)], [descriptor, total]);
 
   return (
     <GridPage
@@ -47,4 +45,11 @@ export function CollectionPage({ route }: PageProps<'Collection'>) {
       />
     </GridPage>
   );
+}
+
+function createSection(list: ListDescriptor, total: number): GridSection {
+  const section = createTileSection(total);
+  return list.kind === 'search'
+    ? { ...section, title: SEARCH_GROUP_TITLES[list.group], detail: formatMatchCount(total) }
+    : section;
 }

@@ -2,7 +2,7 @@ import { useGridMetrics } from '@/components/MediaGrid/useGridMetrics';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { SearchResults } from '@/hooks/useSearch';
-import { formatCount } from '@/utils/format';
+import { formatMatchCount } from '@/services/search/searchText';
 
 import { CollectionRow } from './CollectionRow';
 import { SectionAction } from './SectionAction';
@@ -27,7 +27,7 @@ export function CollectionGroup({ results: { query, collections }, onOpen }: Col
   }
   return (
     <>
-      <SectionTitle title="Collections" detail={formatCount(collections.length)}>
+      <SectionTitle title="Collections" detail={formatMatchCount(collections.length)}>
         {collections.length > metrics.columnCount && (
           <SectionAction text="See all" subject="collections" onPress={openAll} />
         )}

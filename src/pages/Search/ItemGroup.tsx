@@ -8,8 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFavoriteKeys } from '@/hooks/useFavorites';
 import type { SearchResults } from '@/hooks/useSearch';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
-import { quoteQuery, SEARCH_GROUP_TITLES } from '@/services/search/searchText';
-import { formatCount } from '@/utils/format';
+import { formatMatchCount, quoteQuery, SEARCH_GROUP_TITLES } from '@/services/search/searchText';
 
 import { SectionAction } from './SectionAction';
 
@@ -49,7 +48,7 @@ export function ItemGroup({ group, results, onOpen }: ItemGroupProps) {
   }
   return (
     <>
-      <SectionTitle title={SEARCH_GROUP_TITLES[group]} detail={formatCount(items.length)}>
+      <SectionTitle title={SEARCH_GROUP_TITLES[group]} detail={formatMatchCount(items.length)}>
         {items.length > previewCount && (
           <SectionAction text="See all" subject={group} onPress={openAll} />
         )}

@@ -31,7 +31,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[tw`max-w-form`, { paddingBottom: bottom }]}
+      contentContainerStyle={{ paddingBottom: bottom }}
     >
       <SectionTitle title="Recent searches">
         <SectionAction

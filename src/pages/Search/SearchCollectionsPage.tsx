@@ -3,15 +3,14 @@ import { FlatList } from 'react-native';
 
 import { GridPage } from '@/components/GridPage';
 import { useGridMetrics } from '@/components/MediaGrid/useGridMetrics';
-import { useListWindowSize } from '@/components/MediaGrid/useListWindowSize';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { SectionTitle } from '@/components/SectionTitle';
 import { StackHeader } from '@/components/StackHeader';
 import { usePageInsets } from '@/hooks/useLayout';
+import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import { useSearch } from '@/hooks/useSearch';
-import { quoteQuery } from '@/services/search/searchText';
+import { formatMatchCount, quoteQuery } from '@/services/search/searchText';
 import type { PageProps } from '@/types/navigation';
-import { formatCount } from '@/utils/format';
 
 import { CollectionRow } from './CollectionRow';
 
@@ -23,7 +22,7 @@ export function SearchCollectionsPage({ route }: PageProps<'SearchCollections'>)
   const { data, refetch } = useSearch(query);
   const collections = data?.collections ?? [];
   const metrics = useGridMetrics().card;
-  const windowSize = useListWindowSize();
+  const isPrefetchAllowed = useIsPrefetchAllowed();
   const { bottom } = usePageInsets();
 
   return (
@@ -32,10 +31,10 @@ export function SearchCollectionsPage({ route }: PageProps<'SearchCollections'>)
         data={chunk(collections, metrics.columnCount)}
         renderItem={({ item }) => <CollectionRow collections={item} metrics={metrics} />}
         ListHeaderComponent={
-          <SectionTitle title="Collections" detail={formatCount(collections.length)} />
+          <SectionTitle title="Collections" detail={formatMatchCount(collections.length)} />
         }
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={windowSize}
+        windowSize={isPrefetchAllowed ? 3 : 1.25}
         contentContainerStyle={{ paddingBottom: bottom }}
         refreshControl={<PullToRefresh onRefresh={refetch} />}
       />

@@ -25,7 +25,7 @@ export function SearchField({ text, isBusy, onChangeText, onSubmit }: SearchFiel
   }
 
   return (
-    <View style={tw`mb-2 max-w-form justify-center px-4`}>
+    <View style={tw`mb-2 mt-1 justify-center px-4`}>
       <TextInput
         ref={inputRef}
         role="searchbox"

@@ -1,8 +1,18 @@
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { SlideshowButton } from '@/components/SlideshowButton';
 import { TabHeader } from '@/components/TabHeader';
+import { Touchable } from '@/components/Touchable';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useContentWidth, useFontScale } from '@/hooks/useLayout';
 import type { MediaList } from '@/hooks/useMediaList';
+import { tw } from '@/styles/tw';
+
+/** The width of the year and both buttons in one row, at a font scale of 1. */
+const SINGLE_ROW_WIDTH = 360;
+
+const CLEAR_YEAR_LABEL = 'All years';
 
 interface TimelineHeaderProps {
   list: MediaList;
@@ -11,23 +21,49 @@ interface TimelineHeaderProps {
   onClearYear: () => void;
 }
 
-export function TimelineHeader({ list, year, onClearYear }: TimelineHeaderProps) {
-  const title = year === undefined ? 'Timeline' : String(year);
-
-  return (
-    <TabHeader
-      title={title}
-      filter={year !== undefined && <ClearYearButton onPress={onClearYear} />}
-    >
-      <SlideshowButton title={title} list={list} />
+export function TimelineHeader(props: TimelineHeaderProps) {
+  return props.year === undefined ? (
+    <TabHeader title="Timeline">
+      <SlideshowButton title="Timeline" list={props.list} />
     </TabHeader>
+  ) : (
+    <YearHeader {...props} />
   );
 }
 
-function ClearYearButton({ onPress }: { onPress: () => void }) {
-  useBackHandler(onPress);
+function YearHeader({ list, year, onClearYear }: TimelineHeaderProps) {
+  const isNarrow = useContentWidth() < SINGLE_ROW_WIDTH * useFontScale();
+  useBackHandler(onClearYear);
+
+  const clearLink = (
+    <Touchable
+      aria-label={CLEAR_YEAR_LABEL}
+      onPress={onClearYear}
+      style={tw`-my-3 flex-row items-center gap-1 py-3`}
+    >
+      <Icon name="close-circle" size={16} color="highlight" />
+      <AppText variant="label" color="highlight" isBold>
+        {CLEAR_YEAR_LABEL}
+      </AppText>
+    </Touchable>
+  );
+  const clearChip = (
+    <Button
+      label={CLEAR_YEAR_LABEL}
+      icon="close"
+      variant="secondary"
+      shape="chip"
+      onPress={onClearYear}
+    />
+  );
 
   return (
-    <Button label="All years" icon="close" variant="secondary" shape="chip" onPress={onPress} />
+    <TabHeader
+      title={String(year)}
+      subtitle={isNarrow ? clearLink : null}
+      accessory={isNarrow ? null : clearChip}
+    >
+      <SlideshowButton title={String(year)} list={list} />
+    </TabHeader>
   );
 }

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import type { GridLayout, GridRow } from './gridLayout';
 import type { IndexRange } from '../lists/paging';
 
@@ -15,6 +17,43 @@ export function getVisibleRange(
     firstIndex: firstRow.firstIndex,
     lastIndex: Math.max(firstRow.firstIndex, lastRow.firstIndex + lastRow.itemCount - 1),
   };
+}
+
+export interface Viewport {
+  visibleRange: IndexRange;
+  /** False after a jump in either direction, because the user then continues downward. */
+  isScrollingUp: boolean;
+}
+
+/** Returns `viewport` itself when `visibleRange` is unchanged. */
+export function moveViewport(viewport: Viewport, visibleRange: IndexRange): Viewport {
+  const previousRange = viewport.visibleRange;
+  if (isEqual(visibleRange, previousRange)) {
+    return viewport;
+  }
+  const hasMovedUp =
+    visibleRange.firstIndex < previousRange.firstIndex ||
+    visibleRange.lastIndex < previousRange.lastIndex;
+  return {
+    visibleRange,
+    isScrollingUp: hasMovedUp && visibleRange.lastIndex >= previousRange.firstIndex,
+  };
+}
+
+/**
+ * Returns the items that may request their thumbnails once mounted: the visible ones and, with
+ * prefetching, those ahead. Rows behind the scroll direction would only delay them.
+ */
+export function getThumbnailRange(
+  { visibleRange, isScrollingUp }: Viewport,
+  isPrefetchAllowed: boolean,
+): IndexRange {
+  if (!isPrefetchAllowed) {
+    return visibleRange;
+  }
+  return isScrollingUp
+    ? { ...visibleRange, firstIndex: 0 }
+    : { ...visibleRange, lastIndex: Infinity };
 }
 
 /** Returns the offset in `nextLayout` that keeps the first visible item where it was. */

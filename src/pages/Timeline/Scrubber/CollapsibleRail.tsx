@@ -78,7 +78,7 @@ export function CollapsibleRail({
         />
         <Animated.View
           aria-hidden={!isExpanded}
-          style={[tw`bg-sheet/90`, { width: EXPANDED_WIDTH }, labelsStyle]}
+          style={[tw`bg-page/85`, { width: EXPANDED_WIDTH }, labelsStyle]}
         >
           {children}
         </Animated.View>

@@ -12,6 +12,7 @@ import type { ScrubberProps } from './types';
 export const LABEL_HEIGHT = 44;
 
 const LABEL_STYLE = [tw`items-center justify-center`, { height: LABEL_HEIGHT }];
+const OMITTED_YEARS_DOT_STYLE = tw`absolute bottom-2.25 h-0.75 w-0.75 rounded-full bg-primary/60`;
 
 interface YearButtonsProps extends Pick<ScrubberProps, 'selectedYear' | 'onSelectYear'> {
   /** One group for each button. A group has several years when there is no room for all. */
@@ -61,6 +62,7 @@ export function YearButtons({
               isActive={isCurrent && !isAllActive}
               isCurrent={isCurrent}
             />
+            {years.length > 1 && <View style={OMITTED_YEARS_DOT_STYLE} />}
           </Touchable>
         );
       })}

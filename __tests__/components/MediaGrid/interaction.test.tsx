@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openTab, pressButton, selectTile } from '@tests/support/browsing';
-import { buildPhotos } from '@tests/support/builders';
+import { buildPhoto, buildPhotos } from '@tests/support/builders';
 import { advanceTime, setWindow } from '@tests/support/device';
 import {
   findCell,
@@ -63,6 +63,14 @@ test('the scroll position is kept on return from another tab', async () => {
 
   expect(getTileTitles()).toContain('Photo 150');
   expect(getScrollCommands()).toEqual([]);
+});
+
+test('the placeholder of a malformed row cannot be selected', async () => {
+  await renderApp({ items: [buildPhoto({ ratingKey: 'placeholder-0', title: '' })] });
+
+  await selectTile('Untitled');
+
+  expect(await findCell('Untitled')).not.toBeSelected();
 });
 
 test('selecting a tile re-renders only that tile', async () => {
