@@ -72,8 +72,26 @@ export class ViewerDriver {
 
   async seekToFraction(fraction: number): Promise<void> {
     const seekBar = this.page.getByRole('slider', { name: 'Position' });
-    const width = await seekBar.evaluate(element => element.clientWidth);
-    await seekBar.tap({ position: { x: width * fraction, y: 22 } });
+    // The controls hide during playback, and a tap shows them again.
+    await expect(async () => {
+      if (await seekBar.isHidden()) {
+        await this.page.touchscreen.tap(100, 200);
+      }
+      const width = await seekBar.evaluate(element => element.clientWidth, null, {
+        timeout: 2_000,
+      });
+      await seekBar.tap({ position: { x: width * fraction, y: 22 }, timeout: 5_000 });
+    }).toPass();
+  }
+
+  /** Pauses inside the page, so that the position does not depend on the machine's speed. */
+  async playUntil(positionSec: number): Promise<void> {
+    await this.video.evaluate(async (video: HTMLVideoElement, targetSec) => {
+      while (video.currentTime < targetSec) {
+        await new Promise(resolve => video.addEventListener('timeupdate', resolve, { once: true }));
+      }
+      video.pause();
+    }, positionSec);
   }
 }
 

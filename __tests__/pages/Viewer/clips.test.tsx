@@ -2,12 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTO_HIDE_DELAY_MS } from '@/pages/Viewer/controls/useControlsVisibility';
 import { selectPositionMs } from '@/services/database/playbackPositions';
+import { tw } from '@/styles/tw';
 import { buildClip, buildPhoto, SCOPE } from '@tests/support/builders';
 import { advanceTime, setAppState, setWindow } from '@tests/support/device';
 import { FakeBackend } from '@tests/support/fakeBackend';
 import { fakeVideo, getActivePlayers } from '@tests/support/mocks/expoVideo';
 import {
   closeViewer,
+  getRequestedPaths,
   openItem,
   performGesture,
   renderViewer,
@@ -37,6 +39,17 @@ test('a photo next to a clip creates no player, which could interrupt other audi
   await renderViewer('Beach', { items });
 
   expect(fakeVideo.players).toEqual([]);
+});
+
+test('the poster shows through the video until its first frame', async () => {
+  fakeVideo.getLoadStatus = () => 'loading';
+  await renderViewer('Waterfall', { items });
+  expect(getRequestedPaths()).toEqual([waterfall.thumbPath]);
+  expect(screen.getByTestId('video-surface')).not.toHaveStyle(tw`bg-page`);
+
+  await act(() => getActivePlayers()[0]?.setStatus('readyToPlay'));
+
+  expect(screen.getByTestId('video-surface')).toHaveStyle(tw`bg-page`);
 });
 
 test.each([

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFolder, buildPhoto } from '@tests/support/builders';
+import { buildFolder, buildPhoto, buildPhotos } from '@tests/support/builders';
 import { FakeBackend } from '@tests/support/fakeBackend';
 import { findCell } from '@tests/support/grid';
-import { closeViewer, performGesture, renderViewer } from '@tests/support/viewer';
+import { renderApp } from '@tests/support/renderApp';
+import {
+  closeViewer,
+  openItem,
+  performGesture,
+  renderViewer,
+  swipeLeft,
+} from '@tests/support/viewer';
 
 const trips = buildFolder({ title: 'Trips' });
 const beach = buildPhoto({ title: 'Beach' });
@@ -44,6 +51,28 @@ test('Favorite marks the photo in the grid', async () => {
   expect(await findCell('Beach')).toHaveAccessibleName(/, favorite$/);
 });
 
+test('Save adds the current photo to the gallery and counts it', async () => {
+  const { user, services } = await renderViewer('Photo 0', { items: buildPhotos(2) });
+  await swipeLeft();
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('24 free saves left')).toBeOnTheScreen();
+  expect(services.gallery.files).toMatchObject([{ name: 'Photo 1.jpg' }]);
+});
+
+test('Slideshow starts at the current photo, under the title of its folder', async () => {
+  const items = [trips, ...buildPhotos(3, { parentKey: trips.ratingKey })];
+  const { user } = await renderApp({ items });
+  await user.press(await findCell('Trips'));
+  await openItem('Photo 1');
+
+  await user.press(screen.getByRole('button', { name: 'Slideshow' }));
+
+  expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Trips' })).toBeOnTheScreen();
+});
+
 test('Info shows the date and the details', async () => {
   await openInfo();
 
@@ -62,6 +91,18 @@ test.each([
   expect(await findCell('Boats')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   expect(screen.queryByTestId('current-page')).toBeNull();
+});
+
+test('Back from a folder opened in Info returns to the tab that opened the Viewer', async () => {
+  const { user } = await renderApp({ backend: createBackend() });
+  await user.press(screen.getByRole('tab', { name: 'Timeline' }));
+  await openItem('Beach');
+  await user.press(screen.getByRole('button', { name: 'Info' }));
+  await user.press(await screen.findByRole('link', { name: 'Folder, Trips' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('heading', { name: 'Timeline' })).toBeOnTheScreen();
 });
 
 test('"Try again" in Info loads details that had failed', async () => {

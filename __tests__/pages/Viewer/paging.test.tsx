@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/constants/time';
+import { CELL_STRIDE } from '@/services/viewer/filmstripLayout';
 import { buildFolder, buildPhoto, buildPhotos } from '@tests/support/builders';
 import { advanceTime, setAppState } from '@tests/support/device';
 import { findCell } from '@tests/support/grid';
@@ -15,10 +16,9 @@ import {
 } from '@tests/support/viewer';
 
 const ITEMS_ROUTE = '/libraries/{key}/items';
-const FILMSTRIP_CELL_STRIDE = 32;
 
 async function scrubForward(cellCount: number) {
-  const translationX = -cellCount * FILMSTRIP_CELL_STRIDE;
+  const translationX = -cellCount * CELL_STRIDE;
   await performGesture('filmstrip-pan', { translationX, velocityX: 0 });
   await advanceTime(500);
 }

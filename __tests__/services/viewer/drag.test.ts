@@ -1,9 +1,4 @@
-import {
-  getDragMode,
-  getIndexAfterSwipe,
-  getTransformAboveSheet,
-  getVerticalSwipeDirection,
-} from '@/services/viewer/drag';
+import { getDragMode, getIndexAfterSwipe, getVerticalSwipeDirection } from '@/services/viewer/drag';
 import { getZoomGeometry, IDENTITY_TRANSFORM } from '@/services/viewer/zoom';
 
 const geometry = getZoomGeometry({ width: 4000, height: 3000 }, { width: 400, height: 900 });
@@ -46,11 +41,3 @@ test.each([
     expect(getVerticalSwipeDirection(translation, velocity)).toBe(expected);
   },
 );
-
-test.each([
-  ['stays in place without a sheet', Infinity, IDENTITY_TRANSFORM],
-  ['is centred above a sheet', 450, { scale: 1, x: 0, y: -200 }],
-  ['shrinks to fit above a tall sheet', 200, { scale: 0.5, x: 0, y: -325 }],
-])('the photo %s', (_description, sheetTop, expected) => {
-  expect(getTransformAboveSheet(sheetTop, 50, geometry)).toEqual(expected);
-});

@@ -108,7 +108,7 @@ export function Gallery({ list, range, initialIndex, thumbnailSize }: GalleryPro
       <ControlsLayer
         isVisible={areControlsVisible}
         dismissY={gestures.motion.dismissY}
-        onTouch={controls.restartHideTimer}
+        onInteraction={controls.restartHideTimer}
       >
         <TopBar item={item} positionText={pager.positionText} onBack={closeViewer} />
         <BottomBar pager={pager} playback={playback} onOpenInfo={openInfo}>

@@ -80,9 +80,10 @@ export class ClipPlayback {
     }
   }
 
+  /** A later `open` call restores the position, paused. */
   close(): void {
-    this.pause();
-    this.releasePlayer({ status: 'opening' });
+    this.savePosition();
+    this.releasePlayer({ status: 'opening', error: null, isPlaying: false });
   }
 
   play(): void {
@@ -175,6 +176,7 @@ export class ClipPlayback {
       clearInterval(saveTimer);
       subscriptions.forEach(subscription => subscription.remove());
       player.timeUpdateEventInterval = 0;
+      player.pause();
       player.release();
       session.close();
     });

@@ -10,7 +10,6 @@ const MIN_VERTICAL_SWIPE_DISTANCE = 90;
 const FULL_DISMISS_DISTANCE = 320;
 const CONTROLS_FADE_DISTANCE = 60;
 const EDGE_TOLERANCE = 1;
-const MIN_SCALE_ABOVE_SHEET = 0.4;
 
 /** `pan` moves a zoomed photo, `dismiss` closes the Viewer and `info` opens the Info sheet. */
 export type DragMode = 'page' | 'pan' | 'dismiss' | 'info';
@@ -68,20 +67,4 @@ export function getDismissProgress(translationY: number): number {
 export function getControlsOpacity(translationY: number): number {
   'worklet';
   return 1 - clamp(translationY / CONTROLS_FADE_DISTANCE, 0, 1);
-}
-
-/** Centres the photo between `topInset` and a sheet whose top edge is at `sheetTop`. */
-export function getTransformAboveSheet(
-  sheetTop: number,
-  topInset: number,
-  { viewport, content }: ZoomGeometry,
-): Transform {
-  'worklet';
-  const bottom = Math.min(sheetTop, viewport.height);
-  const top = Math.min(topInset, viewport.height - bottom);
-  return {
-    scale: clamp((bottom - top) / content.height, MIN_SCALE_ABOVE_SHEET, 1),
-    x: 0,
-    y: (top + bottom - viewport.height) / 2,
-  };
 }

@@ -2,13 +2,13 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import { FadingView } from '@/components/FadingView';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/theme';
 import type { ClipPlayback } from '@/services/playback/clipPlayback';
 import { tw } from '@/styles/tw';
 
-import { FadingView } from '../FadingView';
 
 interface PlayButtonProps {
   playback: ClipPlayback;

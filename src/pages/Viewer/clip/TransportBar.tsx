@@ -30,7 +30,7 @@ export function TransportBar({ playback, isMuted, onMutedChange }: TransportBarP
   useEffect(() => playback.setMuted(isMuted), [playback, isMuted]);
 
   return (
-    <View pointerEvents="box-none">
+    <View>
       {hasJustResumed && (
         <ActionPill
           message={`Resumed at ${formatDuration(resumedAtMs)}`}

@@ -12,8 +12,8 @@ import { useViewport } from '../useViewport';
 import { ActionRow } from './ActionRow';
 import { BarScrim } from './BarScrim';
 
-/** A lower window, such as a phone in landscape, gets a single row. */
-const MIN_STACKED_HEIGHT = 500;
+/** A landscape window of at least this width gets a single row, which covers less of the photo. */
+const MIN_SINGLE_ROW_WIDTH = 560;
 const MIN_BOTTOM_PADDING = 8;
 
 interface BottomBarProps {
@@ -26,7 +26,8 @@ interface BottomBarProps {
 
 export function BottomBar({ pager, playback, onOpenInfo, children }: BottomBarProps) {
   const { bottom, left, right } = useSafeAreaInsets();
-  const isStacked = useViewport().height >= MIN_STACKED_HEIGHT;
+  const { width, height } = useViewport();
+  const isStacked = width <= height || width < MIN_SINGLE_ROW_WIDTH;
   // Kept here, so that it carries over from one clip to the next.
   const [isMuted, setIsMuted] = useState(false);
   const paddingBottom = Math.max(bottom, MIN_BOTTOM_PADDING);
@@ -34,7 +35,12 @@ export function BottomBar({ pager, playback, onOpenInfo, children }: BottomBarPr
   return (
     <View style={{ paddingBottom, paddingLeft: left, paddingRight: right }}>
       <BarScrim edge="bottom" />
-      <View style={isStacked ? tw`w-full max-w-form self-center` : tw`flex-row items-end gap-2`}>
+      <View
+        style={[
+          tw`w-full self-center`,
+          isStacked ? tw`max-w-form` : tw`max-w-212 flex-row items-end gap-2`,
+        ]}
+      >
         <View style={isStacked ? tw`gap-1 pb-2` : tw`flex-1 pb-3`}>
           {playback && (
             <TransportBar playback={playback} isMuted={isMuted} onMutedChange={setIsMuted} />

@@ -46,5 +46,5 @@ function isAdvancing({ isPlaying, isScrubbing, status }: PlaybackState): boolean
 }
 
 function isStopped({ isPlaying, status }: PlaybackState): boolean {
-  return !isPlaying || status === 'failed';
+  return status === 'failed' || (!isPlaying && status !== 'opening');
 }

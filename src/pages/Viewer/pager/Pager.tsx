@@ -5,8 +5,9 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getItemLabel } from '@/services/lists/itemLabel';
-import { getDismissProgress, getTransformAboveSheet } from '@/services/viewer/drag';
+import { getDismissProgress } from '@/services/viewer/drag';
 import { getWindowIndexes } from '@/services/viewer/listWindow';
+import { getOpacityAboveSheet, getTransformAboveSheet } from '@/services/viewer/sheetLayout';
 import { tw } from '@/styles/tw';
 
 import { PageFrame } from './PageFrame';
@@ -36,7 +37,8 @@ export function Pager({ pager, gestures, sheetTop, renderPage }: PagerProps) {
   }));
   const aboveSheetStyle = useAnimatedStyle(() => {
     const { y, scale } = getTransformAboveSheet(sheetTop.get(), topInset, geometry);
-    return { transform: [{ translateY: y }, { scale }] };
+    const opacity = getOpacityAboveSheet(sheetTop.get(), topInset);
+    return { opacity, transform: [{ translateY: y }, { scale }] };
   });
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
