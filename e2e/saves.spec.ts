@@ -54,7 +54,7 @@ test('acceptance 8: a save cut off by the network fails, is not counted and retr
   await plex.addFault({ kind: 'throttle', path: DOWNLOAD_PATH, bytesPerSecond: 1_000 });
   await saveFromGrid(app, touch, 'IMG_0020');
   await app.getButton('Saves, Saving 1').tap();
-  await expect(page.getByText(/ of [\d.]+ [KM]B$/)).toBeVisible();
+  await expect(page.getByText(/ of [\d.]+ [kM]B$/)).toBeVisible();
 
   await context.setOffline(true);
   await expect(page.getByText('Connection lost.', { exact: true })).toBeVisible();

@@ -13,7 +13,7 @@ test('a running save shows its progress and can be cancelled', async () => {
   await saveItems('Photo 0');
 
   await pressButton('Saves, Saving 1');
-  expect(screen.getByText('25 of 50 MB')).toBeOnTheScreen();
+  expect(screen.getByText('25 MB of 50 MB')).toBeOnTheScreen();
   await pressButton('Cancel Photo 0');
 
   expect(screen.getByText('No saves in progress')).toBeOnTheScreen();

@@ -1,14 +1,9 @@
+import { formatFileSize } from '@/utils/fileSize';
 import { formatCount, formatQuantity } from '@/utils/format';
 
 import { isJobFailed, isJobPending } from './jobs';
 import type { SaveFailure, SaveJob, SaveProgress } from './types';
 import { showToast } from '../device/toast';
-
-const KILOBYTE = { symbol: 'KB', byteCount: 1e3 };
-const LARGER_UNITS = [
-  { symbol: 'GB', byteCount: 1e9 },
-  { symbol: 'MB', byteCount: 1e6 },
-];
 
 export const FAILURE_MESSAGES: Record<SaveFailure, string> = {
   connection_lost: 'Connection lost.',
@@ -28,15 +23,10 @@ export function describeFreeSaves(remainingCount: number): string {
   return `${formatQuantity(remainingCount, 'free save')} left`;
 }
 
-/** Returns "31 of 50 MB", or "31 MB" when `totalBytes` is unknown. */
+/** Returns "31.2 MB of 50 MB", or "31.2 MB" when `totalBytes` is unknown. */
 export function describeProgress({ receivedBytes, totalBytes }: SaveProgress): string {
-  const largestBytes = totalBytes ?? receivedBytes;
-  const unit = LARGER_UNITS.find(({ byteCount }) => largestBytes >= byteCount) ?? KILOBYTE;
-  const fractionDigitCount = largestBytes < 10 * unit.byteCount ? 1 : 0;
-  const amounts = [receivedBytes, totalBytes]
-    .filter(byteCount => byteCount !== null)
-    .map(byteCount => (byteCount / unit.byteCount).toFixed(fractionDigitCount));
-  return `${amounts.join(' of ')} ${unit.symbol}`;
+  const receivedSize = formatFileSize(receivedBytes);
+  return totalBytes === null ? receivedSize : `${receivedSize} of ${formatFileSize(totalBytes)}`;
 }
 
 /** Returns "Saving 3 · 1 failed", or null when no job is pending or failed. */
