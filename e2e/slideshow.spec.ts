@@ -117,7 +117,7 @@ test.describe('with a TV attached', () => {
       await expect(app.getButton('Showing on TV')).toBeVisible();
     });
 
-    test('the TV shows only the photo, at its own size, until the slideshow ends', async ({
+    test('the TV shows only the photo, at full size, until the slideshow ends', async ({
       app,
       page,
     }) => {
@@ -125,7 +125,8 @@ test.describe('with a TV attached', () => {
 
       await app.expectImage(tv);
       await expect(tv).toHaveText('');
-      expect(app.apiRequests.map(url => url.searchParams.get('w'))).toContain('2880');
+      // 1440 is the size step of the whole 1200 px photo; the phone's window takes 480.
+      expect(app.apiRequests.map(url => url.searchParams.get('w'))).toContain('1440');
 
       await app.getButton('End slideshow').tap();
       await expect(tv).toHaveText('Mirroring the phone');

@@ -1,9 +1,8 @@
-import { loadSlideshowPage, probeLibrary } from '@/pages/Slideshow/playerRequests';
+import { createPlayerRequests } from '@/pages/Slideshow/playerRequests';
 import { createApiClient } from '@/services/api/client';
 import { createQueryClient } from '@/services/api/queryClient';
 import type { MediaItem } from '@/services/api/types';
 import { createQueryStorage } from '@/services/database/queryStorage';
-import { openClipSession } from '@/services/playback/clipSession';
 import { SlideshowPlayer } from '@/services/slideshow/player';
 import type { PlayerDependencies, PlayerOptions } from '@/services/slideshow/playerTypes';
 import type { Direction } from '@/services/slideshow/slideQueue';
@@ -15,6 +14,8 @@ import { FakeBackend } from './fakeBackend';
 import { FakeImageDecoder } from './fakeImageDecoder';
 
 export const INTERVAL_MS = 2_000;
+
+const WIFI = { isOnline: true, isMetered: false, isLowDataMode: false };
 
 const DEFAULT_OPTIONS: PlayerOptions = {
   order: 'display',
@@ -61,16 +62,7 @@ export async function createPlayerFixture(
   const dependencies: PlayerDependencies = {
     list,
     startIndex,
-    access,
-    loadPage: (pageList, pageIndex) => loadSlideshowPage(queryClient, context, pageList, pageIndex),
-    probeServer: signal => probeLibrary(context, signal),
-    openClip: request =>
-      openClipSession({
-        ...request,
-        api,
-        access,
-        network: { isOnline: true, isMetered: false, isLowDataMode: false },
-      }),
+    ...createPlayerRequests(queryClient, context, access, () => WIFI),
     onSkip: jest.fn(),
   };
   const player = new SlideshowPlayer(dependencies, options);

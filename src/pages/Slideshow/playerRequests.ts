@@ -5,11 +5,31 @@ import { getPageQuery } from '@/hooks/pageQuery';
 import type { LibraryContext } from '@/hooks/useSelectedLibrary';
 import { unwrapResponse } from '@/services/api/client';
 import { isRecoverableError } from '@/services/api/errors';
+import type { MediaAccess } from '@/services/api/mediaSources';
+import type { NetworkState } from '@/services/device/network';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import type { LoadedPage } from '@/services/lists/paging';
+import { openClipSession } from '@/services/playback/clipSession';
+import type { PlayerDependencies } from '@/services/slideshow/playerTypes';
+
+/** The player's access to the backend. */
+export function createPlayerRequests(
+  queryClient: QueryClient,
+  context: LibraryContext,
+  access: MediaAccess,
+  getNetwork: () => NetworkState,
+): Pick<PlayerDependencies, 'access' | 'loadPage' | 'probeServer' | 'openClip'> {
+  return {
+    access,
+    loadPage: (list, pageIndex) => loadSlideshowPage(queryClient, context, list, pageIndex),
+    probeServer: signal => probeLibrary(context, signal),
+    openClip: request =>
+      openClipSession({ ...request, api: context.api, access, network: getNetwork() }),
+  };
+}
 
 /** Reads a page through the cache that grids and the Viewer use. */
-export async function loadSlideshowPage(
+async function loadSlideshowPage(
   queryClient: QueryClient,
   context: LibraryContext,
   list: ListDescriptor,
@@ -35,7 +55,7 @@ export async function loadSlideshowPage(
 }
 
 /** The smallest request that reaches the library. It bypasses the query cache. */
-export function probeLibrary({ api, scope }: LibraryContext, signal: AbortSignal) {
+function probeLibrary({ api, scope }: LibraryContext, signal: AbortSignal) {
   const params = {
     path: { key: scope.libraryKey },
     query: { serverId: scope.serverId, start: 0, size: 1 },

@@ -4,14 +4,13 @@ import { AppState, Dimensions } from 'react-native';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibraryContext, useMediaAccess } from '@/hooks/useSelectedLibrary';
-import { openClipSession } from '@/services/playback/clipSession';
 import { SlideshowPlayer } from '@/services/slideshow/player';
 import type { PlayerDependencies } from '@/services/slideshow/playerTypes';
 import { ViewSurface } from '@/services/slideshow/surface/viewSurface';
 import type { RootRoutes } from '@/types/navigation';
 import type { DisplaySize } from '@modules/external-display';
 
-import { loadSlideshowPage, probeLibrary } from './playerRequests';
+import { createPlayerRequests } from './playerRequests';
 import { usePlayerOptions } from './usePlayerOptions';
 
 /** Plays the route's list for as long as the page is mounted, on the phone or on the TV. */
@@ -43,18 +42,14 @@ export function useSlideshowPlayer(params: RootRoutes['Slideshow'], isOnTv: bool
 }
 
 function usePlayerDependencies({ list, startIndex }: RootRoutes['Slideshow']): PlayerDependencies {
-  const { api, analytics, queryClient, services } = useAppContainer();
+  const { analytics, queryClient, services } = useAppContainer();
   const context = useLibraryContext();
   const access = useMediaAccess();
 
   return {
     list,
     startIndex,
-    access,
-    loadPage: (pageList, pageIndex) => loadSlideshowPage(queryClient, context, pageList, pageIndex),
-    probeServer: signal => probeLibrary(context, signal),
-    openClip: request =>
-      openClipSession({ ...request, api, access, network: services.network.getState() }),
+    ...createPlayerRequests(queryClient, context, access, services.network.getState),
     onSkip: () => analytics.trackError('slide_skipped'),
   };
 }

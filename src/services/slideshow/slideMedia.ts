@@ -1,10 +1,9 @@
 import uniqueId from 'lodash/uniqueId';
 
-import type { DisplaySize } from '@modules/external-display';
-
 import { getFullImageSource, getThumbnailSource, type MediaAccess } from '../api/mediaSources';
 import type { MediaItem } from '../api/types';
 import type { ClipRequest, ClipSession } from '../playback/clipSession';
+import { getScreenPixelSize } from '../viewer/imageSizes';
 import type { Slide, SlideOutput, SlideSurface } from './surface/types';
 
 const BACKDROP_PIXEL_SIZE = 240;
@@ -49,7 +48,8 @@ export async function preloadItem(
   if (item.kind === 'clip') {
     return preloadClip(false);
   }
-  const source = getFullImageSource(access, item, getFittedWidth(item, getPixelSize()));
+  const { width } = getScreenPixelSize(item, getPixelSize(), 1);
+  const source = getFullImageSource(access, item, width);
   if (!source) {
     throw new Error(`item ${item.ratingKey} has neither partPath nor thumbPath`);
   }
@@ -72,11 +72,6 @@ async function preloadSlide(
     throw error;
   }
   return slide;
-}
-
-/** Returns the width in pixels at which `item` fits inside `size`. */
-function getFittedWidth({ width, height }: MediaItem, size: DisplaySize): number {
-  return width && height ? Math.min(size.width, (size.height * width) / height) : size.width;
 }
 
 function runOnAbort(signal: AbortSignal, cleanUp: () => void): void {
