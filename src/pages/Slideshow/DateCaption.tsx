@@ -15,7 +15,7 @@ export function DateCaption({ player }: { player: SlideshowPlayer }) {
     return null;
   }
   return (
-    <View style={tw`self-center rounded-full bg-scrim px-3.5 py-1.5`}>
+    <View pointerEvents="none" style={tw`self-center rounded-full bg-scrim px-3.5 py-1.5`}>
       <AppText variant="label" isBold>
         {formatDate(takenAt)}
       </AppText>

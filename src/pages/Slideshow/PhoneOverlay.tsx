@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FadingView } from '@/components/FadingView';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { palette } from '@/constants/theme';
 import type { SlideshowPlayer } from '@/services/slideshow/player';
 import { tw } from '@/styles/tw';
 
 import { DateCaption } from './DateCaption';
-import { FadingView } from './FadingView';
 import { SlideGestures } from './SlideGestures';
 import { StatusPill } from './StatusPill';
 import { useControlsVisibility } from './useControlsVisibility';
@@ -47,12 +47,13 @@ export function PhoneOverlay({ player, header, panel, isSheetOpen }: PhoneOverla
         <LinearGradient
           colors={SCRIM_COLORS}
           locations={SCRIM_LOCATIONS}
-          style={tw`pointer-events-none absolute inset-0 -bottom-14`}
+          pointerEvents="none"
+          style={tw`absolute inset-0 -bottom-14`}
         />
         <View style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>{header}</View>
       </FadingView>
       <StatusPill player={player} />
-      <FadingView isVisible={!isVisible} style={[bottomStyle, tw`pointer-events-none`]}>
+      <FadingView isVisible={!isVisible} style={bottomStyle}>
         <DateCaption player={player} />
       </FadingView>
       <FadingView isVisible={isVisible} onInteraction={postponeHiding} style={bottomStyle}>
