@@ -20,7 +20,7 @@ const MEDIUM_TILE_WIDTH = 145;
 const MIN_MEDIUM_COLUMN_COUNT = 3;
 
 /** Native layout offsets are 32-bit floats, which are exact only up to 2^24. */
-export const MAX_GRID_HEIGHT = 15_000_000;
+const MAX_GRID_HEIGHT = 15_000_000;
 
 const CARD_WIDTH = 200;
 const MIN_CARD_COLUMN_COUNT = 2;

@@ -58,7 +58,7 @@ export function Scrubber({
   const labels = (
     <View>
       {/* The buttons stay mounted, because unmounting the touched view can cancel the drag. */}
-      <View style={showsMonths && tw`opacity-0`}>
+      <View collapsable={false} style={showsMonths && tw`opacity-0`}>
         <YearButtons
           yearGroups={yearGroups}
           selectedYear={selectedYear}
