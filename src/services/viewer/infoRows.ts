@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
-import round from 'lodash/round';
 
+import { formatFileSize } from '@/utils/fileSize';
 import { formatDuration } from '@/utils/format';
 
 import type { Schemas } from '../api/types';
@@ -35,14 +35,4 @@ function getCameraName({ cameraMake, cameraModel }: ItemDetail): string {
   return brand && cameraModel?.toLowerCase().startsWith(brand)
     ? cameraModel
     : compact([cameraMake, cameraModel]).join(' ');
-}
-
-/** Returns "640 kB", "8.2 MB" or "1.5 GB", in the decimal units that both platforms show. */
-function formatFileSize(byteCount: number): string {
-  const kilobyteCount = Math.ceil(byteCount / 1e3);
-  if (kilobyteCount < 1e3) {
-    return `${kilobyteCount} kB`;
-  }
-  const megabyteCount = round(byteCount / 1e6, 1);
-  return megabyteCount < 1e3 ? `${megabyteCount} MB` : `${round(byteCount / 1e9, 1)} GB`;
 }

@@ -9,7 +9,6 @@ import { palette } from '@/constants/theme';
 import type { ClipPlayback } from '@/services/playback/clipPlayback';
 import { tw } from '@/styles/tw';
 
-
 interface PlayButtonProps {
   playback: ClipPlayback;
   areControlsVisible: boolean;

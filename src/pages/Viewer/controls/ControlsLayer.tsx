@@ -5,7 +5,6 @@ import { FadingView } from '@/components/FadingView';
 import { getControlsOpacity } from '@/services/viewer/drag';
 import { tw } from '@/styles/tw';
 
-
 interface ControlsLayerProps {
   isVisible: boolean;
   dismissY: SharedValue<number>;
