@@ -39,6 +39,23 @@ test('a covered slide frees its image after the cross-fade', async () => {
   expect([...decoder.heldImages]).toMatchObject([{ source: { uri: buildSlide('second').uri } }]);
 });
 
+test.each([
+  [['first', 'second', 'third']],
+  [['first', 'third', 'second']],
+  [['second', 'first', 'third']],
+])('with load order %j, the second slide is directly above the first', async loadOrder => {
+  const { surface } = createSurface();
+  for (const id of loadOrder) {
+    await surface.preloadSlide(buildSlide(id));
+  }
+
+  surface.showSlide(buildSlide('first'), FADE_MS);
+  surface.showSlide(buildSlide('second'), FADE_MS);
+
+  const { layers } = surface.store.getState();
+  expect(layers.map(layer => layer.slide.id)).toEqual(['first', 'second', 'third']);
+});
+
 test('an image that finishes decoding after its slide was released is freed', async () => {
   const { surface, decoder } = createSurface();
   const preload = surface.preloadSlide(buildSlide('late'));

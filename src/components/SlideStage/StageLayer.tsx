@@ -13,15 +13,14 @@ const BACKDROP_STYLE = [tw`absolute inset-0 opacity-45`, { transform: [{ scale: 
 
 interface StageLayerProps {
   layer: SlideLayer;
-  /** 0 for a preloaded slide, which is mounted but transparent. */
-  zIndex: number;
+  /** False for a preloaded slide, which is mounted but transparent. */
+  isVisible: boolean;
   fadeMs: number;
 }
 
 /** An opaque slide that fades in over the previous one, so no frame is blank. */
-export const StageLayer = memo(function StageLayer({ layer, zIndex, fadeMs }: StageLayerProps) {
+export const StageLayer = memo(function StageLayer({ layer, isVisible, fadeMs }: StageLayerProps) {
   const { slide, image, clip } = layer;
-  const isVisible = zIndex > 0;
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const backdropSource = useMemo(
@@ -38,7 +37,7 @@ export const StageLayer = memo(function StageLayer({ layer, zIndex, fadeMs }: St
       testID="slide"
       // Otherwise Android fades each child separately, and the black background dims the photo.
       needsOffscreenAlphaCompositing
-      style={[tw`absolute inset-0 bg-page`, { zIndex }, fadeStyle]}
+      style={[tw`absolute inset-0 bg-page`, fadeStyle]}
     >
       {backdropSource && (
         <Image

@@ -12,12 +12,12 @@ export const SlideStage = memo(function SlideStage({ surface }: { surface: ViewS
   const { layers, visibleIds, fadeMs } = useStore(surface.store);
 
   return (
-    <View aria-hidden style={tw`pointer-events-none absolute inset-0 z-0 overflow-hidden`}>
+    <View aria-hidden style={tw`pointer-events-none absolute inset-0 overflow-hidden`}>
       {layers.map(layer => (
         <StageLayer
           key={layer.slide.id}
           layer={layer}
-          zIndex={visibleIds.indexOf(layer.slide.id) + 1}
+          isVisible={visibleIds.includes(layer.slide.id)}
           fadeMs={fadeMs}
         />
       ))}

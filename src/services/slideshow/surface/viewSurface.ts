@@ -22,7 +22,7 @@ export interface SlideLayer {
 }
 
 interface SurfaceState {
-  /** Preloaded slides are included, so their views exist before their turn. */
+  /** Bottom to top. Preloaded slides are included, so their views exist before their turn. */
   layers: SlideLayer[];
   /** Bottom to top: the slides that are being covered, then the current one. */
   visibleIds: string[];
@@ -52,9 +52,10 @@ export class ViewSurface implements SlideSurface {
   }
 
   showSlide({ id }: Slide, fadeMs: number): void {
-    const coveredIds = without(this.store.getState().visibleIds, id);
+    const { layers, visibleIds } = this.store.getState();
+    const coveredIds = without(visibleIds, id);
     this.getCurrentClip()?.player.pause();
-    this.store.setState({ fadeMs });
+    this.store.setState({ fadeMs, layers: moveLayerAbove(layers, id, coveredIds.at(-1)) });
     this.setVisibleIds([...coveredIds, id].slice(-MAX_VISIBLE_COUNT));
     setTimeout(() => this.hideSlidesBelow(id), fadeMs + RENDER_MARGIN_MS);
 
@@ -145,6 +146,16 @@ export class ViewSurface implements SlideSurface {
       setTimeout(() => unusedLayers.forEach(releaseLayer), RENDER_MARGIN_MS);
     }
   }
+}
+
+/**
+ * Moves a layer to just above `lowerId`, so playing forward reorders no view. React Native reorders
+ * views by detaching them, which on Android discards the frame of the clip that is being covered.
+ */
+function moveLayerAbove(layers: SlideLayer[], slideId: string, lowerId?: string): SlideLayer[] {
+  const [movedLayers, otherLayers] = partition(layers, ({ slide }) => slide.id === slideId);
+  const index = otherLayers.findIndex(({ slide }) => slide.id === lowerId) + 1;
+  return [...otherLayers.slice(0, index), ...movedLayers, ...otherLayers.slice(index)];
 }
 
 function releaseLayer({ image, clip }: SlideLayer): void {
