@@ -32,6 +32,8 @@ interface FixtureOptions
   corruptItems?: MediaItem[];
   /** Photos whose image request never ends. */
   hangingItems?: MediaItem[];
+  /** Selects the requests that get a 500 response, by their query. */
+  isFailingRequest?: (query: URLSearchParams) => boolean;
 }
 
 export const advanceTimers = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
@@ -44,12 +46,17 @@ export async function createPlayerFixture(
     startIndex,
     corruptItems = [],
     hangingItems = [],
+    isFailingRequest,
     ...initialOptions
   }: FixtureOptions = {},
 ) {
   const backend = new FakeBackend({ items });
   const access = { apiUrl: 'https://backend.test', token: 'token', serverId: SCOPE.serverId };
-  const api = createApiClient(access.apiUrl, backend.fetch);
+  const api = createApiClient(access.apiUrl, async (request, init) =>
+    isFailingRequest?.(new URL(request.url).searchParams)
+      ? new Response(null, { status: 500 })
+      : backend.fetch(request, init),
+  );
   const database = await createMigratedDatabase();
   const queryClient = createQueryClient(createQueryStorage(database), jest.fn());
   const context = { api, database, scope: SCOPE };

@@ -4,8 +4,8 @@ import { ApiError } from '@/services/api/errors';
 import { PAGE_SIZE } from '@/services/lists/paging';
 import { createShuffledOrdering, loadOldestFirstOrdering } from '@/services/slideshow/ordering';
 import { SequenceLoader } from '@/services/slideshow/sequence';
-import { createFolderTreeSource } from '@/services/slideshow/sources/folderTreeSource';
 import { createListSource } from '@/services/slideshow/sources/listSource';
+import { createTreeSource } from '@/services/slideshow/sources/treeSource';
 import type { LoadPage } from '@/services/slideshow/sources/types';
 import { buildFolder, buildPhoto } from '@tests/support/builders';
 
@@ -78,5 +78,5 @@ test('a subfolder that was removed counts as empty', async () => {
     return { total: 2, folderCount: 1, revision: '1', items: [buildFolder(), photo] };
   };
 
-  expect(await createFolderTreeSource(loadPage, LIBRARY).loadItem(0)).toBe(photo);
+  expect(await createTreeSource(loadPage, [LIBRARY]).loadItem(0)).toBe(photo);
 });

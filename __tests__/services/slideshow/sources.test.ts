@@ -53,6 +53,7 @@ test.each<[string, ListDescriptor, string[]]>([
   ['the timeline', { kind: 'timeline' }, ['Summit', 'Beach', 'Boats', 'Garden', 'Scan']],
   ['a year', { kind: 'timeline', year: 2023 }, ['Summit', 'Beach']],
   ['a day', { kind: 'day', date: '2021-05-01' }, ['Boats']],
+  ['several days', { kind: 'days', dates: ['2023-09-09', '2019-04-04'] }, ['Summit', 'Garden']],
   ['a search', { kind: 'search', query: 'b', group: 'all' }, ['Beach', 'Boats']],
 ])('%s plays in display order', async (_name, list, expectedTitles) => {
   const { shownTitles } = await startPlayer(library, { list });

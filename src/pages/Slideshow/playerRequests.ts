@@ -55,7 +55,7 @@ async function loadSlideshowPage(
 }
 
 /** The smallest request that reaches the library. It bypasses the query cache. */
-function probeLibrary({ api, scope }: LibraryContext, signal: AbortSignal) {
+function probeLibrary({ api, scope }: LibraryContext, signal?: AbortSignal) {
   const params = {
     path: { key: scope.libraryKey },
     query: { serverId: scope.serverId, start: 0, size: 1 },

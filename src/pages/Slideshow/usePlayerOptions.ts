@@ -4,12 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs } from '@/constants/theme';
 import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import { useSetting } from '@/hooks/useSetting';
-import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import type { PlayerOptions } from '@/services/slideshow/playerTypes';
 import { isDatedList } from '@/services/slideshow/sequence';
+import type { SlideshowList } from '@/services/slideshow/sources/types';
 
 /** Derives the player's options from the stored settings, the network and Reduce Motion. */
-export function usePlayerOptions(list: ListDescriptor): PlayerOptions {
+export function usePlayerOptions(list: SlideshowList): PlayerOptions {
   const [intervalSec] = useSetting('slideshowIntervalSec');
   const [isShuffled] = useSetting('slideshowShuffle');
   const [isOldestFirst] = useSetting('slideshowOldestFirst');

@@ -11,12 +11,14 @@ import { SequenceLoader, type Sequence } from './sequence';
 import { SlideLoader, type LoadedSlide } from './slideLoader';
 import { SlideQueue, type Direction } from './slideQueue';
 import { SlideTimer } from './slideTimer';
+import { PageLoader } from './sources/pageLoader';
 import type { SlideOutput } from './surface/types';
 
 /** Plays a list on one output at a time: the phone's screen or a TV. */
 export class SlideshowPlayer {
   readonly store = createStore<PlayerState>(() => INITIAL_PLAYER_STATE);
   private readonly connection: ConnectionMonitor;
+  private readonly pageLoader: PageLoader;
   private readonly sequenceLoader: SequenceLoader;
   private readonly slideLoader: SlideLoader;
   private readonly timer = new SlideTimer({
@@ -38,7 +40,8 @@ export class SlideshowPlayer {
     this.connection = new ConnectionMonitor(probeServer, isConnectionLost =>
       this.store.setState({ isConnectionLost }),
     );
-    this.sequenceLoader = new SequenceLoader(loadPage, list, startIndex);
+    this.pageLoader = new PageLoader(loadPage, probeServer);
+    this.sequenceLoader = new SequenceLoader(this.pageLoader.loadPage, list, startIndex);
     this.slideLoader = new SlideLoader(dependencies, this.connection, onSkip);
   }
 
@@ -96,6 +99,7 @@ export class SlideshowPlayer {
     this.discardQueue();
     this.hasPlayedAnyItem = false;
     this.sequenceLoader.clearAnchors();
+    this.pageLoader.clearFailures();
     this.slideLoader.clearFailures();
     this.timer.setPaused(false);
     this.store.setState({ status: 'loading', isPaused: false });

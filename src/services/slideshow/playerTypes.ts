@@ -2,15 +2,14 @@ import type { PlayOrder } from './ordering';
 import type { MediaBackend } from './slideMedia';
 import type { QueueStatus } from './slideQueue';
 import type { MediaItem } from '../api/types';
-import type { ListDescriptor } from '../lists/listDescriptor';
-import type { LoadPage } from './sources/types';
+import type { LoadPage, SlideshowList } from './sources/types';
 
 export interface PlayerDependencies extends MediaBackend {
-  list: ListDescriptor;
+  list: SlideshowList;
   /** An index into `list`, folders included. */
   startIndex?: number;
   loadPage: LoadPage;
-  probeServer: (signal: AbortSignal) => Promise<unknown>;
+  probeServer: (signal?: AbortSignal) => Promise<unknown>;
   onSkip: () => void;
 }
 

@@ -5,10 +5,11 @@ import {
   type PlayOrder,
 } from './ordering';
 import type { MediaItem } from '../api/types';
-import type { ListDescriptor } from '../lists/listDescriptor';
-import { createFolderTreeSource } from './sources/folderTreeSource';
 import { createListSource } from './sources/listSource';
-import type { CountRequest, ItemSource, LoadPage } from './sources/types';
+import { createTreeSource } from './sources/treeSource';
+import type { CountRequest, ItemSource, LoadPage, SlideshowList } from './sources/types';
+
+const DATED_LIST_KINDS: SlideshowList['kind'][] = ['timeline', 'day', 'days', 'tag', 'playlist'];
 
 /** The items of a slideshow in the order in which they play. */
 export interface Sequence {
@@ -20,9 +21,9 @@ export interface Sequence {
   setAnchor: (position: number) => void;
 }
 
-/** Returns true for the lists that the backend sorts newest first. */
-export function isDatedList({ kind }: ListDescriptor): boolean {
-  return kind === 'timeline' || kind === 'day' || kind === 'tag' || kind === 'playlist';
+/** Returns true for the lists that are sorted newest first. */
+export function isDatedList({ kind }: SlideshowList): boolean {
+  return DATED_LIST_KINDS.includes(kind);
 }
 
 /** Builds the sequence of one list in any order. */
@@ -34,13 +35,11 @@ export class SequenceLoader {
   /** With `startIndex`, a folder plays what the Viewer pages through: no subfolders. */
   constructor(
     private readonly loadPage: LoadPage,
-    private readonly list: ListDescriptor,
+    private readonly list: SlideshowList,
     private startIndex?: number,
   ) {
     const isFolderTree = list.kind === 'folder' && startIndex === undefined;
-    this.orderedSource = isFolderTree
-      ? createFolderTreeSource(loadPage, list)
-      : createListSource(loadPage, list);
+    this.orderedSource = createSource(loadPage, list, isFolderTree);
     // The timeline has the same items as the library's tree, and one request gives its count.
     this.shuffledSource =
       isFolderTree && list.parentKey === undefined
@@ -51,8 +50,8 @@ export class SequenceLoader {
   async loadSequence(order: PlayOrder, request: CountRequest): Promise<Sequence> {
     const source = order === 'shuffled' ? this.shuffledSource : this.orderedSource;
     if (this.startIndex !== undefined) {
-      const { startIndex } = this;
-      const { folderCount } = await this.loadPage(this.list, 0);
+      const { list, startIndex } = this;
+      const folderCount = list.kind === 'folder' ? (await this.loadPage(list, 0)).folderCount : 0;
       this.anchorIndexes.set(source, startIndex - folderCount);
       this.startIndex = undefined;
     }
@@ -92,4 +91,12 @@ export class SequenceLoader {
       ? { getIndex }
       : { getIndex, anchorPosition: getIndex(anchorIndex) };
   }
+}
+
+function createSource(loadPage: LoadPage, list: SlideshowList, isFolderTree: boolean): ItemSource {
+  if (list.kind === 'days') {
+    const dayLists = list.dates.map(date => ({ kind: 'day', date }) as const);
+    return createTreeSource(loadPage, dayLists);
+  }
+  return isFolderTree ? createTreeSource(loadPage, [list]) : createListSource(loadPage, list);
 }

@@ -2,15 +2,24 @@ import type { MediaItem } from '@/services/api/types';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import { getPageIndex, PAGE_SIZE } from '@/services/lists/paging';
 
+import { UnreadablePageError } from './pageLoader';
 import type { ItemSource, LoadPage } from './types';
 
+/** Resolves to undefined for the items of an unreadable page, so that they are skipped. */
 export async function loadListItem(
   loadPage: LoadPage,
   list: ListDescriptor,
   listIndex: number,
 ): Promise<MediaItem | undefined> {
-  const { items } = await loadPage(list, getPageIndex(listIndex));
-  return items[listIndex % PAGE_SIZE];
+  try {
+    const { items } = await loadPage(list, getPageIndex(listIndex));
+    return items[listIndex % PAGE_SIZE];
+  } catch (error) {
+    if (error instanceof UnreadablePageError) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 /** The photos and clips of one list, without its folders. */

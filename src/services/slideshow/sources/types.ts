@@ -1,6 +1,9 @@
 import type { ItemPage, MediaItem } from '@/services/api/types';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
 
+/** What a slideshow plays. `days` joins the lists of several calendar `dates`, newest first. */
+export type SlideshowList = ListDescriptor | { kind: 'days'; dates: string[] };
+
 export type LoadPage = (list: ListDescriptor, pageIndex: number) => Promise<ItemPage>;
 
 export interface CountRequest {

@@ -6,44 +6,43 @@ import type { ListDescriptor } from '@/services/lists/listDescriptor';
 import { PAGE_SIZE } from '@/services/lists/paging';
 
 import { loadListItem } from './listSource';
+import { UnreadablePageError } from './pageLoader';
 import type { CountRequest, ItemSource, LoadPage } from './types';
 
 const MAX_CONCURRENT_READS = 6;
 const EMPTY_PAGE: ItemPage = { total: 0, folderCount: 0, revision: '', items: [] };
 
-type FolderList = Extract<ListDescriptor, { kind: 'folder' }>;
-
 /** The subfolders of `list` from `pageIndex` on, followed by its own items. */
 interface UnreadSegment {
   kind: 'unread';
-  list: FolderList;
+  list: ListDescriptor;
   pageIndex: number;
 }
 
 /** The `count` photos and clips that start at `offset` in `list`. */
 interface ItemSegment {
   kind: 'items';
-  list: FolderList;
+  list: ListDescriptor;
   offset: number;
   count: number;
 }
 
 type Segment = UnreadSegment | ItemSegment;
 
-/** A folder and its subfolders, depth first. A folder is read when an index reaches it. */
-export function createFolderTreeSource(loadPage: LoadPage, root: FolderList): ItemSource {
-  const segments: Segment[] = [{ kind: 'unread', list: root, pageIndex: 0 }];
+/** Each of `roots` with its subfolders, depth first. A list is read when an index reaches it. */
+export function createTreeSource(loadPage: LoadPage, roots: ListDescriptor[]): ItemSource {
+  const segments = roots.map<Segment>(list => ({ kind: 'unread', list, pageIndex: 0 }));
 
   const getUnreadSegments = () => segments.filter(segment => segment.kind === 'unread');
   const countReadItems = () =>
     sumBy(segments, segment => (segment.kind === 'items' ? segment.count : 0));
 
-  /** A subfolder that was removed after its parent was read is empty. */
+  /** A subfolder that is unreadable, or was removed after its parent was read, is empty. */
   async function loadFolderPage(list: ListDescriptor, pageIndex: number): Promise<ItemPage> {
     try {
       return await loadPage(list, pageIndex);
     } catch (error) {
-      if (list !== root && isGoneError(error)) {
+      if (!roots.includes(list) && (error instanceof UnreadablePageError || isGoneError(error))) {
         return EMPTY_PAGE;
       }
       throw error;
