@@ -3,13 +3,16 @@ import which from 'which';
 
 const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8090);
 
+/** The headless shell is first because it opens pages faster. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function findChromium(): string {
-  const executablePath = [
-    process.env.CHROMIUM_PATH,
-    'chromium',
-    'chromium-browser',
-    'google-chrome',
-  ]
+  const executablePath = [process.env.CHROMIUM_PATH, ...CHROMIUM_COMMANDS]
     .map(command => command && which.sync(command, { nothrow: true }))
     .find(Boolean);
   if (!executablePath) {
