@@ -18,6 +18,7 @@ jest.mock('react-native-device-info', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/modal'));
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 
