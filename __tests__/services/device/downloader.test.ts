@@ -1,6 +1,7 @@
 import { Directory, DownloadTask, File, Paths } from 'expo-file-system';
 
 import { downloader, type DownloadRequest } from '@/services/device/downloader';
+import { DOWNLOAD_STALL_TIMEOUT_MS } from '@/services/device/stallDetector';
 import { getSaveFileName } from '@/services/saves/fileName';
 
 const createTask = jest.spyOn(File, 'createDownloadTask');
@@ -109,4 +110,31 @@ test('an abort ends a native task that never settles, and leaves no file', async
 
   await expect(downloadFile({ signal: controller.signal })).rejects.toThrow('connection_lost');
   expect(hasTemporaryFiles()).toBe(false);
+});
+
+describe('a native task that never settles', () => {
+  function startEndlessDownload() {
+    const onFailure = jest.fn();
+    mockNativeDownload(() => Promise.withResolvers().promise);
+    downloadFile().catch(onFailure);
+    return onFailure;
+  }
+
+  test('fails after the stall timeout', async () => {
+    const onFailure = startEndlessDownload();
+
+    await jest.advanceTimersByTimeAsync(DOWNLOAD_STALL_TIMEOUT_MS);
+
+    expect(onFailure.mock.lastCall).toMatchObject([{ failure: 'connection_lost' }]);
+  });
+
+  test('continues while it reports progress', async () => {
+    const onFailure = startEndlessDownload();
+    await jest.advanceTimersByTimeAsync(0.75 * DOWNLOAD_STALL_TIMEOUT_MS);
+
+    createTask.mock.lastCall?.[2]?.onProgress?.({ bytesWritten: 1, totalBytes: 4 });
+    await jest.advanceTimersByTimeAsync(0.75 * DOWNLOAD_STALL_TIMEOUT_MS);
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
 });

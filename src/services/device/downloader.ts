@@ -2,6 +2,7 @@ import { Directory, File, Paths, type DownloadProgress } from 'expo-file-system'
 import attempt from 'lodash/attempt';
 
 import { isDiskFullError } from './diskSpace';
+import { startStallDetector } from './stallDetector';
 import type { MediaSource } from '../api/mediaSources';
 import { getStatusFailure, SaveError } from '../saves/errors';
 import type { SaveFailure } from '../saves/types';
@@ -39,17 +40,23 @@ async function downloadFile({
   source,
   fileName,
   expectedBytes,
-  signal,
+  signal: requestSignal,
   onProgress,
 }: DownloadRequest): Promise<TemporaryFile> {
   const uri = `${Paths.join(Paths.cache, DIRECTORY_NAME)}/${encodePathSegment(fileName)}`;
   const file = new File(uri);
+  // When the backend stops, an iOS background download retries for days instead of failing.
+  const stallDetector = startStallDetector();
+  const signal = AbortSignal.any([requestSignal, stallDetector.signal]);
   // The task creates the directory. On iOS it continues while the app is suspended.
   const task = File.createDownloadTask(source.uri, file, {
     headers: source.headers,
     deferBackgroundSessionCompletion: true,
     signal,
-    onProgress,
+    onProgress(progress) {
+      stallDetector.reportProgress();
+      onProgress(progress);
+    },
   });
 
   try {
@@ -59,6 +66,8 @@ async function downloadFile({
     deleteTemporaryFiles();
     task.release();
     throw new SaveError(diagnoseFailure(cause, expectedBytes ?? 0), { cause });
+  } finally {
+    stallDetector.stop();
   }
 
   return {

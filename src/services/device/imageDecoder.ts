@@ -11,7 +11,16 @@ export interface DecodedImage {
 /** Downloads and decodes an image whose sides are scaled down to at most `maxSide` pixels. */
 export type DecodeImage = (source: MediaSource, maxSide: number) => Promise<DecodedImage>;
 
-export const decodeImage: DecodeImage = async (source, maxSide) => {
-  const image = await Image.loadAsync(source, { maxWidth: maxSide, maxHeight: maxSide });
-  return { source: image, release: () => image.release() };
-};
+/**
+ * `loadAsync` always uses the disk cache and ignores `Cache-Control`, so it would keep a fallback
+ * image as final. A cache key with `launchId` limits each entry to one run of the app.
+ */
+export function createImageDecoder(launchId: string): DecodeImage {
+  return async (source, maxSide) => {
+    const image = await Image.loadAsync(
+      { ...source, cacheKey: `${launchId}:${source.uri}` },
+      { maxWidth: maxSide, maxHeight: maxSide },
+    );
+    return { source: image, release: () => image.release() };
+  };
+}

@@ -10,7 +10,7 @@ import type { Services } from '../types';
 import { downloader } from './downloader';
 import { gallery } from './gallery';
 import { limitImageCache } from './imageCache';
-import { decodeImage } from './imageDecoder';
+import { createImageDecoder } from './imageDecoder';
 import { observeNetwork } from './network';
 import { observeScreenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
@@ -29,7 +29,7 @@ export function createDeviceServices(apiUrl: string): Services {
     isTablet: isTablet(),
     createRandomId: randomUUID,
     signInBrowser,
-    decodeImage,
+    decodeImage: createImageDecoder(randomUUID()),
     externalDisplay: createExternalDisplay(),
     downloader,
     gallery,
