@@ -1,14 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DAY_MS } from '@/constants/time';
 import { FAKE_EXPIRY_MS } from '@dev/billing/fakeBilling';
-import { advanceTime, setAppState } from '@tests/support/device';
+import { advanceTime, setAppState, setWindow } from '@tests/support/device';
 import { renderSaveApp } from '@tests/support/renderSaveApp';
 
 const TRIAL_BUTTON = 'Try Pro free for 14 days';
 
 async function openPro(options?: Parameters<typeof renderSaveApp>[0]) {
   const app = await renderSaveApp({ items: [], ...options });
+  await app.openSettings();
+  await app.pressButton(/^Safelight Pro, /);
+  return app;
+}
+
+async function openProWithoutStore() {
+  const app = await renderSaveApp({ items: [] });
+  app.services.billing.outcome.setState('store_unavailable');
   await app.openSettings();
   await app.pressButton(/^Safelight Pro, /);
   return app;
@@ -100,11 +109,18 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('having no store is not reported as an error', async () => {
+  const { backend } = await openProWithoutStore();
+
+  await setAppState('background');
+
+  expect(backend.getRequests('/events')).toMatchObject([
+    { body: { events: [{ name: 'Folders' }, { name: 'Settings' }, { name: 'Pro' }] } },
+  ]);
+});
+
 test('without a store there is no price, and the trial works', async () => {
-  const { openSettings, pressButton, services } = await renderSaveApp({ items: [] });
-  services.billing.outcome.setState('store_unavailable');
-  await openSettings();
-  await pressButton(/^Safelight Pro, /);
+  const { pressButton } = await openProWithoutStore();
 
   await pressButton(TRIAL_BUTTON);
 
@@ -117,4 +133,42 @@ test('a library without downloads is named before any purchase', async () => {
   await openPro({ canDownload: false });
 
   expect(screen.getByText(/Family Photos doesn’t allow downloads/)).toBeOnTheScreen();
+});
+
+describe('accessibility', () => {
+  test('getting Pro is announced', async () => {
+    const { pressButton } = await openPro();
+
+    await pressButton(TRIAL_BUTTON);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('You now have Pro');
+  });
+
+  test('a row of the comparison is read with its column names', async () => {
+    await openPro();
+
+    expect(
+      screen.getByLabelText('Big-screen slideshows. Free: not included. Pro: included.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('the escape gesture closes the page', async () => {
+    await openPro();
+
+    await fireEvent(screen.getByTestId('escape-view'), 'accessibilityEscape');
+
+    expect(screen.queryByRole('heading', { name: 'Safelight Pro' })).toBeNull();
+  });
+
+  test.each([
+    [1, false],
+    [2, true],
+  ])('at font scale %i, the actions scroll with the page: %s', async (fontScale, isExpected) => {
+    await openPro();
+
+    await setWindow({ fontScale });
+
+    const scrollViews = screen.container.queryAll(element => element.type === 'RCTScrollView');
+    expect(scrollViews.some(view => within(view).queryByText(TRIAL_BUTTON))).toBe(isExpected);
+  });
 });

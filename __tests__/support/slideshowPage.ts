@@ -45,6 +45,21 @@ export async function renderSlideshow(options?: SlideshowOptions) {
   return app;
 }
 
+export async function renderWithTv({ isPro = true } = {}) {
+  const app = await renderSlideshow({
+    isPro,
+    items: buildPhotos(20, { width: 6400, height: 3600 }),
+  });
+  await act(() => app.services.externalDisplay.attach({ width: 3840, height: 2160 }));
+  return app;
+}
+
+export async function showOnTv() {
+  const app = await renderWithTv();
+  await app.press('Show on TV');
+  return app;
+}
+
 export function getSlideTitle(): string {
   return screen.getByRole('img', { name: /, / }).props.accessibilityLabel.split(', ')[0];
 }

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { MINUTE_MS } from '@/constants/time';
@@ -12,6 +14,8 @@ import {
 } from '@tests/support/slideshowPage';
 
 jest.mock('expo-keep-awake');
+jest.mock('expo-navigation-bar');
+jest.mock('expo-status-bar');
 
 const DEFAULT_INTERVAL_MS = 4_000;
 
@@ -32,6 +36,15 @@ test('the controls hide after 3 s', async () => {
   expect(queryPauseButton()).toBeOnTheScreen();
   await advanceTime(300);
   expect(queryPauseButton()).toBeNull();
+});
+
+test('the system bars hide with the controls', async () => {
+  await renderSlideshow();
+
+  await advanceTime(3_000);
+
+  expect(jest.mocked(StatusBar).mock.lastCall?.[0].hidden).toBe(true);
+  expect(jest.mocked(NavigationBar).mock.lastCall?.[0].hidden).toBe(true);
 });
 
 test('touching a control restarts the 3 s', async () => {
@@ -133,14 +146,23 @@ test('a folder does not offer "Oldest first"', async () => {
   expect(screen.queryByRole('switch', { name: 'Oldest first' })).toBeNull();
 });
 
-test('on cellular only one slide is preloaded', async () => {
-  const { services, startSlideshow } = await renderSlideshowSource();
-  await act(() => services.network.setState({ isMetered: true }));
+test.each([
+  [{ isMetered: true }, false, 1],
+  [{ isLowDataMode: true }, false, 1],
+  [{ isMetered: true }, true, 2],
+])(
+  'on network %j with prefetchOnCellular %s, %i slides preload',
+  async (network, prefetchOnCellular, expectedCount) => {
+    const { services, startSlideshow } = await renderSlideshowSource({
+      settings: { prefetchOnCellular },
+    });
+    await act(() => services.network.setState(network));
 
-  await startSlideshow();
+    await startSlideshow();
 
-  expect(services.imageDecoder.requestedUrls).toHaveLength(2);
-});
+    expect(services.imageDecoder.requestedUrls).toHaveLength(1 + expectedCount);
+  },
+);
 
 test('backgrounding pauses the slideshow and shows "Play"', async () => {
   await renderSlideshow();

@@ -1,28 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/constants/time';
-import { buildPhotos } from '@tests/support/builders';
 import { advanceTime, setAppState } from '@tests/support/device';
 import type { FakeServices } from '@tests/support/fakeServices';
-import { getSlideTitle, renderSlideshow } from '@tests/support/slideshowPage';
+import {
+  getSlideTitle,
+  renderSlideshow,
+  renderWithTv,
+  showOnTv,
+} from '@tests/support/slideshowPage';
 
 const isPresenting = ({ externalDisplay }: FakeServices) =>
   externalDisplay.connection.getState().isPresenting;
-
-async function renderWithTv({ isPro = true } = {}) {
-  const app = await renderSlideshow({
-    isPro,
-    items: buildPhotos(20, { width: 6400, height: 3600 }),
-  });
-  await act(() => app.services.externalDisplay.attach({ width: 3840, height: 2160 }));
-  return app;
-}
-
-async function showOnTv() {
-  const app = await renderWithTv();
-  await app.press('Show on TV');
-  return app;
-}
 
 test('without Pro, "Show on TV" opens Pro and leaves the TV mirroring', async () => {
   const { services, press } = await renderWithTv({ isPro: false });

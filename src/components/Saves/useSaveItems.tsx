@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import { useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -65,6 +66,7 @@ export function useSaveItems(onEnqueued?: (rejectedItems: MediaItem[]) => void):
       return;
     }
     playSelectionHaptic();
+    AccessibilityInfo.announceForAccessibility('Saving');
     const rejectedItems = saveQueue.enqueueItems(scope, items);
     onEnqueued?.(rejectedItems);
     if (rejectedItems.length > 0) {

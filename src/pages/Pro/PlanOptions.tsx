@@ -27,7 +27,8 @@ export function PlanOptions({ request }: { request: BillingRequest }) {
   const { tier } = useEntitlement().entitlement;
   const products = useQuery({
     queryKey: ['products'],
-    queryFn: () => billing.getProducts(),
+    // An unavailable store is an ordinary state, and a failed query is reported as an error.
+    queryFn: () => billing.getProducts().catch(() => []),
     enabled: tier !== 'lifetime',
     gcTime: 0,
   });

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Glow, Logo } from '@/components/Brand';
+import { EscapeView } from '@/components/EscapeView';
 import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -32,17 +33,19 @@ export function ProPage() {
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WINDOW_WIDTH && height < MIN_PINNED_WINDOW_HEIGHT;
 
   return (
-    <Page>
-      <Glow height={GLOW_HEIGHT} />
-      {hasTwoColumns ? <TwoColumns request={request} /> : <OneColumn request={request} />}
-      <IconButton
-        icon="close"
-        label="Close Pro"
-        background="raised"
-        onPress={() => navigation.goBack()}
-        style={[tw`absolute ml-3.5 mt-2`, { top, left }]}
-      />
-    </Page>
+    <EscapeView>
+      <Page>
+        <Glow height={GLOW_HEIGHT} />
+        {hasTwoColumns ? <TwoColumns request={request} /> : <OneColumn request={request} />}
+        <IconButton
+          icon="close"
+          label="Close Pro"
+          background="raised"
+          onPress={() => navigation.goBack()}
+          style={[tw`absolute ml-3.5 mt-2`, { top, left }]}
+        />
+      </Page>
+    </EscapeView>
   );
 }
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Page } from '@/components/Page';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MediaItem } from '@/services/api/types';
 import type { SlideshowPlayer } from '@/services/slideshow/player';
 import { tw } from '@/styles/tw';
@@ -31,6 +32,7 @@ export function TvRemote({ player, header, panel }: TvRemoteProps) {
   const { width, height } = useWindowDimensions();
   const item = useStore(player.store, state => state.currentItem);
   const isLandscape = width > height;
+  useAnnouncement('Showing on TV');
 
   return (
     <Page>

@@ -1,11 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { EscapeView } from '@/components/EscapeView';
 import { isDatedList } from '@/services/slideshow/sequence';
-import { tw } from '@/styles/tw';
 import type { PageProps } from '@/types/navigation';
 
 import { ConnectTvSheet } from './ConnectTvSheet';
@@ -21,7 +19,6 @@ import { useSlideshowPlayer } from './useSlideshowPlayer';
 import { useTvPresentation } from './useTvPresentation';
 
 export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
-  const navigation = useAppNavigation();
   const tv = useTvPresentation();
   const { player, phoneSurface } = useSlideshowPlayer(params, tv.isPresenting);
   const status = useStore(player.store, state => state.status);
@@ -41,7 +38,7 @@ export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
     );
 
   return (
-    <View style={tw`flex-1 bg-page`} onAccessibilityEscape={() => navigation.goBack()}>
+    <EscapeView>
       {!tv.isPresenting && <PhoneStage player={player} surface={phoneSurface} />}
       {!hasSlide && <NoSlideView player={player} header={header} />}
       {hasSlide && tv.isPresenting && <TvRemote player={player} header={header} panel={panel} />}
@@ -58,7 +55,7 @@ export function SlideshowPage({ route: { params } }: PageProps<'Slideshow'>) {
       )}
       {tv.isAwaitingDisplay && <ConnectTvSheet onClosed={tv.stop} />}
       {shouldStayAwake && <KeepAwake />}
-    </View>
+    </EscapeView>
   );
 }
 

@@ -19,7 +19,7 @@ export class ConnectionMonitor {
   /** Repeats `request` while it fails with an `ApiError` that a reconnection can fix. */
   async retryRequest<Value>(request: () => Promise<Value>, signal: AbortSignal): Promise<Value> {
     try {
-      const value = await this.repeatUntilAnswered(request, signal);
+      const value = await this.repeatUntilSuccess(request, signal);
       if (this.failingRequests.has(request)) {
         this.recoveryCount += 1;
       }
@@ -45,7 +45,7 @@ export class ConnectionMonitor {
     };
   }
 
-  private async repeatUntilAnswered<Value>(
+  private async repeatUntilSuccess<Value>(
     request: () => Promise<Value>,
     signal: AbortSignal,
   ): Promise<Value> {
