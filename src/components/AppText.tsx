@@ -1,10 +1,12 @@
-import { Text, type TextProps } from 'react-native';
+import type { Ref } from 'react';
+import { Text, type TextInstance, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/constants/layout';
 import { palette, typeScale, type PaletteColor } from '@/constants/theme';
 import { tw } from '@/styles/tw';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<TextInstance>;
   variant?: keyof typeof typeScale;
   color?: PaletteColor;
   isBold?: boolean;

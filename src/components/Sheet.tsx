@@ -3,14 +3,23 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Modal,
+  Platform,
+  useWindowDimensions,
+  View,
+  type TextInstance,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, PAGE_MARGIN } from '@/constants/layout';
 import { durationsMs } from '@/constants/theme';
+import { useAppContainer } from '@/hooks/useAppContainer';
 import { tw } from '@/styles/tw';
 
 import { AppText } from './AppText';
@@ -46,33 +55,59 @@ export function Sheet({
   children,
 }: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<TextInstance>(null);
+  const { isScreenReaderEnabled } = useAppContainer().services;
+  const [isModalVisible, setIsModalVisible] = useState(true);
   const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void }>();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   const closeSheet: CloseSheet = afterClose => setCloseRequest({ afterClose });
 
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (closeRequest) {
       sheetRef.current?.close();
     }
   }, [closeRequest]);
 
-  function handleClosed() {
+  // The sheet is still off screen when its modal appears, so a screen reader finds nothing in it.
+  function focusTitle(snapIndex: number) {
+    if (snapIndex === 0 && titleRef.current && isScreenReaderEnabled.getState()) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
+  // Until the modal is gone, iOS presents no other one, and a toast would go to its `ToastHost`.
+  function handleDismiss() {
     onClosed();
     closeRequest?.afterClose?.();
   }
 
+  // Android has no `onDismiss`; it removes the modal in the commit that hides it.
+  const onAndroidDismiss = useEffectEvent(handleDismiss);
+  useEffect(() => {
+    if (!isModalVisible && Platform.OS === 'android') {
+      onAndroidDismiss();
+    }
+  }, [isModalVisible]);
+
   return (
     <Modal
+      visible={isModalVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={() => closeSheet()}
+      onDismiss={handleDismiss}
     >
-      <GestureHandlerRootView style={tw`flex-1`} onAccessibilityEscape={() => closeSheet()}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={tw`flex-1`}
+        onAccessibilityEscape={() => closeSheet()}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -89,13 +124,14 @@ export function Sheet({
             tw`rounded-t-sheet bg-sheet`,
             { marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) },
           ]}
-          onClose={handleClosed}
+          onChange={focusTitle}
+          onClose={() => setIsModalVisible(false)}
         >
           <BottomSheetScrollView stickyHeaderIndices={[0]}>
             <View style={tw`bg-sheet pb-3 pl-5 pr-4`}>
               <View style={tw`flex-row items-center gap-3`}>
                 <View style={tw`flex-1`}>
-                  <AppText role="heading" variant="heading" numberOfLines={3}>
+                  <AppText ref={titleRef} role="heading" variant="heading" numberOfLines={3}>
                     {title}
                   </AppText>
                   {subtitle !== undefined && (
