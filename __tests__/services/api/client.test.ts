@@ -65,3 +65,17 @@ test('a 401 for an earlier token is not reported', async () => {
 
   expect(credentials.onUnauthorized).not.toHaveBeenCalled();
 });
+
+test('a response whose body stalls times out', async () => {
+  const api = createApiClient('https://backend.test', async (_request, { signal }) => {
+    const body = new ReadableStream({
+      start: controller => signal.addEventListener('abort', () => controller.error(signal.reason)),
+    });
+    return new Response(body);
+  });
+
+  const result = unwrapResponse(api.GET('/servers')).catch((error: unknown) => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ code: 'timeout' });
+});

@@ -68,11 +68,14 @@ export async function unwrapResponse<Data>(pendingResult: Promise<ApiResult<Data
     : new ApiError('upstream_failed', `status ${response.status} without an error code`);
 }
 
+/** `fetch` resolves at the headers, so the body is read here: a stalled one must time out too. */
 async function fetchWithTimeout(fetch: FetchFunction, request: Request): Promise<Response> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await fetch(request, { signal: AbortSignal.any([request.signal, timeout.signal]) });
+    const signal = AbortSignal.any([request.signal, timeout.signal]);
+    const response = await fetch(request, { signal });
+    return new Response((await response.text()) || null, { status: response.status });
   } catch (cause) {
     throw timeout.signal.aborted
       ? new ApiError('timeout', `no response within ${REQUEST_TIMEOUT_MS} ms`, { cause })
