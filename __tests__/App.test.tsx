@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RECOVERY_INTERVAL_MS } from '@/services/api/queryClient';
 import { insertFavorites } from '@/services/database/favorites';
+import { pressButton } from '@tests/support/browsing';
 import { buildPhoto, SCOPE } from '@tests/support/builders';
 import { advanceTime } from '@tests/support/device';
 import { FakeBackend } from '@tests/support/fakeBackend';
@@ -74,4 +75,13 @@ test.each([
   await advanceTime(RECOVERY_INTERVAL_MS);
 
   expect(await findCell('Beach')).toBeOnTheScreen();
+});
+
+test('a setting that cannot be stored says so', async () => {
+  await renderAppWithFavorite();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+
+  await pressButton('Sort Z to A');
+
+  expect(screen.getByText(/^Couldn’t store that/)).toBeOnTheScreen();
 });

@@ -70,8 +70,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 }
 
 /** A corrupt cached response would fail every render, so the caches are dropped before a retry. */
-function recoverFromRenderError({ analytics, queryClient, clearStoredCaches }: AppContainer): void {
+function recoverFromRenderError({ analytics, clearCaches }: AppContainer): void {
   analytics.trackError('render_failed');
-  queryClient.clear();
-  void clearStoredCaches();
+  void clearCaches();
 }

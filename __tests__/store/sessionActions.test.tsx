@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { TOKEN_RENEWAL_AGE_MS } from '@/store/sessionActions';
+import { flushRequests, openTab, pressButton } from '@tests/support/browsing';
 import { buildPhoto } from '@tests/support/builders';
 import { advanceTime, setAppState } from '@tests/support/device';
-import { findCell } from '@tests/support/grid';
+import { findCell, ITEMS_ROUTE } from '@tests/support/grid';
 import { renderApp } from '@tests/support/renderApp';
+import { renderViewer } from '@tests/support/viewer';
 
 async function signOut() {
   const app = await renderApp({ startAt: 'ServerPicker' });
@@ -43,6 +45,39 @@ test('signing out removes cached pages and images', async () => {
 
   expect(await services.database.getAllAsync('SELECT key FROM cached_queries', [])).toEqual([]);
   expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('a page that arrives after signing out is not stored', async () => {
+  const { backend, services } = await renderApp();
+  const releasePages = backend.holdResponses(ITEMS_ROUTE);
+  await openTab('Timeline');
+  await openTab('Settings');
+  await pressButton('Sign out, ada');
+  await pressButton('Sign out');
+
+  releasePages();
+  await flushRequests();
+
+  expect(await services.database.getAllAsync('SELECT key FROM cached_queries', [])).toEqual([]);
+});
+
+test('a cache that cannot be cleared on sign-out is reported as an error event', async () => {
+  jest.spyOn(Image, 'clearDiskCache').mockRejectedValueOnce(new Error('disk I/O error'));
+  const { backend } = await signOut();
+
+  await setAppState('background');
+  await flushRequests();
+
+  expect(JSON.stringify(backend.getRequests('/events'))).toContain('storage_failed');
+});
+
+test('a 401 under the Viewer and a sheet returns to Welcome', async () => {
+  const { backend } = await renderViewer('Beach', { items: [buildPhoto({ title: 'Beach' })] });
+  backend.faults.set('*', 'unauthorized');
+
+  await pressButton('Info');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('a 401 returns to Welcome', async () => {

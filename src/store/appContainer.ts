@@ -47,14 +47,16 @@ export async function loadAppContainer(services: Services) {
     await Promise.all([queryStorage.clear(), clearImageCache()]);
   }
 
+  async function clearCaches(): Promise<void> {
+    queryClient.clear();
+    await clearStoredCaches().catch(() => analytics.trackError('storage_failed'));
+  }
+
   const sessionActions: SessionActions = createSessionActions({
     api,
     session,
     settings,
-    clearCaches: () => {
-      queryClient.clear();
-      return clearStoredCaches();
-    },
+    clearCaches,
   });
 
   const saveQueue = await loadSaveQueue({
@@ -75,6 +77,8 @@ export async function loadAppContainer(services: Services) {
     analytics,
     queryClient,
     clearStoredCaches,
+    /** Also drops the queries in memory, so no page may be mounted. It never rejects. */
+    clearCaches,
     session,
     sessionActions,
     settings,
