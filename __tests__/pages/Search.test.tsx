@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { RECOVERY_INTERVAL_MS } from '@/services/api/queryClient';
 import {
   flushRequests,
   getHeadings,
@@ -39,6 +41,14 @@ async function typeText(text: string, waitMs = 300) {
 async function searchText(text: string) {
   await typeText(text);
   await flushRequests();
+}
+
+async function renderFailedSearch() {
+  const app = await renderSearch();
+  app.backend.faults.set(SEARCH_ROUTE, 'upstream_failed');
+  await searchText('boats');
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  return app;
 }
 
 function getSentQueries(backend: FakeBackend) {
@@ -99,11 +109,26 @@ test('a query without results says "No matches"', async () => {
   expect(getHeadings()).toEqual(['Search', 'No matches']);
 });
 
+test('a failed search keeps its error during an automatic retry', async () => {
+  const { backend } = await renderFailedSearch();
+  backend.holdResponses(SEARCH_ROUTE);
+
+  await advanceTime(2 * RECOVERY_INTERVAL_MS);
+
+  expect(getHeadings()).toEqual(['Search', 'Something went wrong']);
+});
+
+test('"Try again" shows that the search is loading', async () => {
+  const { backend } = await renderFailedSearch();
+  backend.holdResponses(SEARCH_ROUTE);
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
 test('"Try again" repeats a failed search', async () => {
-  const { backend } = await renderSearch();
-  backend.faults.set(SEARCH_ROUTE, 'upstream_failed');
-  await searchText('boats');
-  await screen.findByRole('heading', { name: 'Something went wrong' });
+  const { backend } = await renderFailedSearch();
   backend.faults.clear();
 
   await pressButton('Try again');
@@ -202,4 +227,18 @@ test('recent searches can be cleared', async () => {
   await pressButton('Clear recent searches');
 
   expect(getHeadings()).toEqual(['Search', 'Find any photo']);
+});
+
+test('the content ends above the keyboard', async () => {
+  await renderSearch();
+  const content = screen.getByTestId('search-content');
+  const layout = { y: 200, height: 644 };
+  await fireEvent(content, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
+
+  const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await act(() =>
+    DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 544, height: 300 } }),
+  );
+
+  expect(content).toHaveStyle({ paddingBottom: 300 });
 });

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { BlurView } from 'expo-blur';
+import { Platform } from 'react-native';
 
 import { buildFolder, buildLibrary, buildPhoto } from '@tests/support/builders';
 import { setWindow } from '@tests/support/device';
 import { FakeBackend } from '@tests/support/fakeBackend';
-import { findCell } from '@tests/support/grid';
+import { findCell, ITEMS_ROUTE, queryCell } from '@tests/support/grid';
 import { renderApp } from '@tests/support/renderApp';
 
 function createTwoLibraryBackend() {
@@ -64,4 +66,34 @@ test('"Change server" leads through both pickers back to Folders', async () => {
   await user.press(await screen.findByRole('button', { name: 'Scanned slides' }));
 
   expect(await findCell('Slide')).toBeOnTheScreen();
+});
+
+test('the tabs are in a container with the platform’s tab list role', async () => {
+  await renderApp();
+
+  const { role, accessibilityRole } = screen.getByRole('tab', { name: 'Folders' }).parent.props;
+
+  expect(role ?? accessibilityRole).toBe(Platform.OS === 'ios' ? 'tabbar' : 'tablist');
+});
+
+test('the tab bar’s blur has the method and the mounted target that Android requires', async () => {
+  const mountBlurView = jest.spyOn(BlurView.prototype, 'componentDidMount');
+
+  await renderApp();
+
+  const { blurMethod, blurTarget } = mountBlurView.mock.contexts[0].props;
+  expect(blurMethod).toBe('dimezisBlurViewSdk31Plus');
+  expect(blurTarget.current).not.toBeNull();
+});
+
+test('a page that arrives after a library switch is not shown', async () => {
+  const backend = createTwoLibraryBackend();
+  const releasePages = backend.holdResponses(ITEMS_ROUTE);
+  const { user } = await renderApp({ backend, isTablet: true });
+  await user.press(await screen.findByRole('radio', { name: 'Scanned slides' }));
+
+  releasePages();
+
+  await findCell('Slide');
+  expect(queryCell('Trips')).toBeNull();
 });

@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[
         tw`grow items-center justify-center px-8 pt-4`,
         { paddingBottom: bottom + 32 },

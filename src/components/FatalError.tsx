@@ -1,24 +1,29 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { tw } from '@/styles/tw';
 
 import { AppText } from './AppText';
 import { Logo } from './Brand';
 import { Button } from './Button';
 
+const TITLE = 'Safelight ran into a problem';
+
 /** Shown when the app cannot start or render. It depends on no provider. */
 export function FatalError({ onRetry }: { onRetry: () => void }) {
+  useAnnouncement(TITLE);
+
   return (
-    <View role="alert" style={tw`flex-1 items-center justify-center gap-2 bg-page px-8`}>
+    <ScrollView contentContainerStyle={tw`grow items-center justify-center gap-2 px-8 py-16`}>
       <Logo size={64} />
       <AppText role="heading" variant="section" style={tw`mt-2 text-center`}>
-        Safelight ran into a problem
+        {TITLE}
       </AppText>
       <AppText variant="label" color="secondary" style={tw`mb-3 max-w-80 text-center`}>
         Your photos and favorites are safe. If it happens again, check that this device has free
         space.
       </AppText>
       <Button label="Try again" onPress={() => onRetry()} />
-    </View>
+    </ScrollView>
   );
 }

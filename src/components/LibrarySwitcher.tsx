@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { LibraryOptions } from './LibraryOptions';
 import { Sheet } from './Sheet';
-import { Touchable } from './Touchable';
+import { SubtitleButton } from './SubtitleButton';
 
 /** The selected library's name, which opens a sheet with the server's other libraries. */
 export function LibrarySwitcher() {
@@ -20,16 +20,16 @@ export function LibrarySwitcher() {
 
   return (
     <>
-      <Touchable
+      <SubtitleButton
         aria-label={`${library.title}, switch library`}
         onPress={() => setIsSheetOpen(true)}
-        style={tw`-my-3 max-w-40 flex-row items-center gap-1 py-3`}
+        style={tw`max-w-40`}
       >
         <AppText variant="label" color="secondary" numberOfLines={1} style={tw`shrink`}>
           {library.title}
         </AppText>
         <Icon name="chevron-down" size={14} color="secondary" />
-      </Touchable>
+      </SubtitleButton>
       {isSheetOpen && (
         <Sheet
           title="Libraries"

@@ -67,7 +67,7 @@ export const MediaTile = memo(function MediaTile({
       )}
       {isFavorite && (
         <View
-          style={tw`absolute bottom-1 left-1 h-6 w-6 items-center justify-center rounded-full bg-page/35`}
+          style={tw`absolute bottom-1 left-1 h-6 w-6 items-center justify-center rounded-full bg-scrim`}
         >
           <Icon name="heart" size={15} />
         </View>

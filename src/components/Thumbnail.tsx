@@ -41,18 +41,21 @@ function RemoteThumbnail({
 }: Required<ThumbnailProps> & { path: string }) {
   const access = useMediaAccess();
   const isMotionReduced = useReducedMotion();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const retry = useCallback(() => setStatus('loading'), []);
+  const [loadedSize, setLoadedSize] = useState<number>();
+  const [failedSizes, setFailedSizes] = useState<number[]>([]);
+  const retry = useCallback(() => setFailedSizes([]), []);
+  // Offline, a pinch or a rotation needs a size that is not cached, so the loaded one stays.
+  const shownSize = failedSizes.includes(size) ? (loadedSize ?? size) : size;
   const source = useMemo(
-    () => getThumbnailSource(access, path, PixelRatio.getPixelSizeForLayoutSize(size)),
-    [access, path, size],
+    () => getThumbnailSource(access, path, PixelRatio.getPixelSizeForLayoutSize(shownSize)),
+    [access, path, shownSize],
   );
 
-  if (status === 'failed') {
+  if (failedSizes.includes(shownSize)) {
     return <FailedThumbnail icon={fallbackIcon} onRetry={retry} />;
   }
   // Reading the context conditionally keeps loaded thumbnails from re-rendering when it changes.
-  if (status === 'loading' && use(ThumbnailsPausedContext)) {
+  if (loadedSize === undefined && use(ThumbnailsPausedContext)) {
     return null;
   }
   return (
@@ -62,8 +65,8 @@ function RemoteThumbnail({
       cachePolicy="memory-disk"
       priority="low"
       transition={isMotionReduced ? 0 : durationsMs.control}
-      onLoad={() => setStatus('loaded')}
-      onError={() => setStatus('failed')}
+      onLoad={() => setLoadedSize(shownSize)}
+      onError={() => setFailedSizes([...failedSizes, shownSize])}
       style={tw`absolute inset-0`}
     />
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -11,6 +12,8 @@ import { Icon, type IconName } from './Icon';
 /** Keeps a toast below the page header, whose buttons stay reachable. */
 const TOP_OFFSET = 64;
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) => <ToastBody icon="checkmark-circle" color="success" message={text1} />,
   error: ({ text1 }) => <ToastBody icon="alert-circle" color="warning" message={text1} />,
@@ -19,7 +22,10 @@ const TOAST_CONFIG: ToastConfig = {
 /** A native modal covers the root host, so each one mounts its own. The newest shows the toast. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + TOP_OFFSET} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={top + TOP_OFFSET} />
+  );
 }
 
 interface ToastBodyProps {

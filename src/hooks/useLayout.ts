@@ -30,6 +30,14 @@ export function usePageInsets(): EdgeInsets {
     : { ...insets, bottom: insets.bottom + TAB_BAR_HEIGHT };
 }
 
+/** Ends a page's iOS scroll indicator above the floating tab bar. Android has no such inset. */
+export function useScrollIndicatorProps() {
+  return {
+    automaticallyAdjustsScrollIndicatorInsets: false,
+    scrollIndicatorInsets: { bottom: usePageInsets().bottom },
+  };
+}
+
 /** The width of a tab's page. It is computed, not measured, so grids lay out on the first frame. */
 export function useContentWidth(): number {
   const { width } = useWindowDimensions();

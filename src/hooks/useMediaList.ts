@@ -16,6 +16,7 @@ import {
 } from '@/services/lists/paging';
 
 import { getListQueryKey, getPageQuery, refreshList } from './pageQuery';
+import { hasFailedWithoutData, retryFailedQueries, useRetainedError } from './useRetainedError';
 import { useLibraryContext } from './useSelectedLibrary';
 
 /** During a Plex scan every reply has a new revision, and outdates the pages before it. */
@@ -57,10 +58,11 @@ export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): Medi
   const pageIndexes =
     required.descriptor === descriptor ? required.pageIndexes : FIRST_PAGE_INDEXES;
 
-  const { merged, failures, error } = useQueries({
+  const { merged, failures, currentError } = useQueries({
     queries: pageIndexes.map(pageIndex => getPageQuery(context, descriptor, pageIndex)),
     combine: combineResults,
   });
+  const error = useRetainedError(currentError, failures.includes(true));
   const total = merged?.total;
 
   const loadRange = useCallback(
@@ -106,12 +108,7 @@ export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): Medi
       getItem: index => merged?.itemsByIndex.get(index),
       hasFailed: index => failures[pageIndexes.indexOf(getPageIndex(index))] ?? false,
       loadRange,
-      retryFailedPages: () =>
-        void queryClient.refetchQueries({
-          queryKey,
-          type: 'active',
-          predicate: ({ state }) => state.status === 'error',
-        }),
+      retryFailedPages: () => retryFailedQueries(queryClient, queryKey),
       refresh: () => refreshList(queryClient, context, descriptor),
     };
   }, [context, descriptor, merged, error, failures, pageIndexes, loadRange, queryClient]);
@@ -120,7 +117,7 @@ export function useMediaList(descriptor: ListDescriptor, initialIndex = 0): Medi
 function combineResults(results: UseQueryResult<LoadedPage>[]) {
   return {
     merged: mergePages(compact(results.map(result => result.data))),
-    failures: results.map(result => result.isLoadingError),
-    error: results.find(result => result.isError)?.error,
+    failures: results.map(hasFailedWithoutData),
+    currentError: results.find(result => result.isError)?.error,
   };
 }

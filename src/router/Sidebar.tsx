@@ -10,7 +10,7 @@ import { SIDEBAR_WIDTH } from '@/constants/layout';
 import { useSelectedLibrary, useSelectLibrary } from '@/hooks/useSelectedLibrary';
 import { tw } from '@/styles/tw';
 
-import { TABS, type TabListProps } from './tabs';
+import { TAB_LIST_PROPS, TABS, type TabListProps } from './tabs';
 
 export function Sidebar({ selectedIndex, onSelect }: TabListProps) {
   const { top, bottom, left } = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export function Sidebar({ selectedIndex, onSelect }: TabListProps) {
           <Logo size={30} />
           <AppText variant="heading">Safelight</AppText>
         </View>
-        <View role="tablist">
+        <View {...TAB_LIST_PROPS}>
           {TABS.map(({ name, icon, selectedIcon }, index) => {
             const isSelected = index === selectedIndex;
             return (

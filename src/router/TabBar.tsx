@@ -1,5 +1,5 @@
-import { BlurView } from 'expo-blur';
-import { Platform, View } from 'react-native';
+import { BlurView, type BlurViewProps } from 'expo-blur';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -8,10 +8,14 @@ import { Touchable } from '@/components/Touchable';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { tw } from '@/styles/tw';
 
-import { TABS, type TabListProps } from './tabs';
+import { TAB_LIST_PROPS, TABS, type TabListProps } from './tabs';
 
 /** Floats over the page. `usePageInsets` keeps content clear of it. */
-export function TabBar({ selectedIndex, onSelect }: TabListProps) {
+export function TabBar({
+  selectedIndex,
+  onSelect,
+  blurTarget,
+}: TabListProps & Pick<BlurViewProps, 'blurTarget'>) {
   const { bottom, left, right } = useSafeAreaInsets();
 
   return (
@@ -21,14 +25,16 @@ export function TabBar({ selectedIndex, onSelect }: TabListProps) {
         { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <BlurView tint="dark" intensity={80} style={tw`absolute inset-0`} />
-      <View
-        style={tw.style(
-          'absolute inset-0 border-t border-control',
-          Platform.OS === 'android' ? 'bg-page/85' : 'bg-page/75',
-        )}
+      <BlurView
+        tint="dark"
+        intensity={80}
+        // Before Android 12 a blur is too slow for scrolling, so only the tint shows.
+        blurMethod="dimezisBlurViewSdk31Plus"
+        blurTarget={blurTarget}
+        style={tw`absolute inset-0`}
       />
-      <View role="tablist" style={[tw`flex-row`, { height: TAB_BAR_HEIGHT }]}>
+      <View style={tw`absolute inset-0 border-t border-control bg-page/75`} />
+      <View {...TAB_LIST_PROPS} style={[tw`flex-row`, { height: TAB_BAR_HEIGHT }]}>
         {TABS.map(({ name, icon, selectedIcon }, index) => {
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'highlight' : 'secondary';

@@ -10,14 +10,17 @@ import { SettingsPage } from '@/pages/Settings';
 import { TimelinePage } from '@/pages/Timeline';
 import type { TabName, TabStackRoutes } from '@/types/navigation';
 
+import { useStackAnimation } from './useStackAnimation';
+
 const Stack = createNativeStackNavigator<TabStackRoutes>();
 
 /** Each tab has its own stack, so folders and collections open with the tab bar still visible. */
 export function TabStack({ tabName }: { tabName: TabName }) {
   const { server, library } = useSelectedLibrary();
+  const animation = useStackAnimation('default');
 
   return (
-    <Stack.Navigator initialRouteName={tabName} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={tabName} screenOptions={{ headerShown: false, animation }}>
       {/* A new key discards the previous library's pages. */}
       <Stack.Group navigationKey={`${server.id}/${library.key}`}>
         <Stack.Screen name="Folders" component={FoldersPage} />

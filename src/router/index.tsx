@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { ToastHost } from '@/components/ToastHost';
@@ -21,6 +20,7 @@ import type { RootRoutes } from '@/types/navigation';
 
 import { BrowseTabs } from './BrowseTabs';
 import { useScreenTracking } from './useScreenTracking';
+import { useStackAnimation } from './useStackAnimation';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -48,11 +48,11 @@ export function Router() {
 /** The first screen that the state allows is the initial one: Welcome, Browse or Server Picker. */
 function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
   const hasLibrary = useStore(useAppContainer().settings, state => state.librarySelection !== null);
-  const isMotionReduced = useReducedMotion();
-  const fadeAnimation = isMotionReduced ? 'none' : 'fade';
+  const animation = useStackAnimation('default');
+  const fadeAnimation = useStackAnimation('fade');
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {!isSignedIn && <Stack.Screen name="Welcome" component={WelcomePage} />}
       {isSignedIn && hasLibrary && (
         <>

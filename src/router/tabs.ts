@@ -1,7 +1,9 @@
+import { Platform, type ViewProps } from 'react-native';
+
 import type { IconName } from '@/components/Icon';
 import type { TabName } from '@/types/navigation';
 
-export interface Tab {
+interface Tab {
   name: TabName;
   icon: IconName;
   selectedIcon: IconName;
@@ -14,6 +16,10 @@ export const TABS: Tab[] = [
   { name: 'Favorites', icon: 'heart-outline', selectedIcon: 'heart' },
   { name: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
+
+/** VoiceOver has no tab role. It reads "tab, 2 of 5" inside a native view with the `tabbar` role. */
+export const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
 
 export interface TabListProps {
   selectedIndex: number;

@@ -1,11 +1,14 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { openTab, pressButton, selectTile } from '@tests/support/browsing';
 import { buildPhoto, buildPhotos } from '@tests/support/builders';
 import { advanceTime, setWindow } from '@tests/support/device';
 import {
   findCell,
+  getGridImages,
   getScrollCommands,
   getTiles,
   getTileTitles,
@@ -85,4 +88,35 @@ test('adding a favorite re-renders only its tile', async () => {
 
   expect(await listRenderedTiles(() => pressButton('Add to favorites'))).toEqual(['Photo 4']);
   expect(await findCell('Photo 4')).toHaveAccessibleName('Photo 4, 2 July 2023, favorite');
+});
+
+test('a pinch that the system cancels keeps the tile size', async () => {
+  await renderGrid();
+  const events = [{ scale: 1 }, { scale: 1.5 }, { scale: 1.5, state: State.CANCELLED }];
+
+  await act(() => fireGestureHandler(getByGestureTestId('grid-pinch'), events));
+  await advanceTime(10);
+
+  expect(await findCell('Photo 0')).toHaveStyle({ height: 129 });
+});
+
+test('a tile keeps its loaded thumbnail when the size after a pinch fails to load', async () => {
+  await renderGrid();
+  const [image] = getGridImages(await findCell('Photo 0'));
+  const loadedSource = image.props.source;
+  await fireEvent(image, 'load', { nativeEvent: {} });
+  await pinchGrid(1.5);
+
+  await fireEvent(image, 'error', { nativeEvent: { error: 'offline' } });
+
+  const images = getGridImages(await findCell('Photo 0'));
+  expect(images.map(({ props }) => props.source)).toEqual([loadedSource]);
+});
+
+test('the scroll indicator ends above the tab bar', async () => {
+  await renderGrid();
+
+  const { scrollIndicatorInsets } = screen.getByTestId('media-grid').props;
+
+  expect(scrollIndicatorInsets).toEqual({ bottom: TAB_BAR_HEIGHT });
 });

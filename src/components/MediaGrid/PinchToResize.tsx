@@ -38,10 +38,12 @@ export function PinchToResize({ children }: { children: ReactElement }) {
       'worklet';
       previewScale.set(clamp(scale, MIN_PREVIEW_SCALE, MAX_PREVIEW_SCALE));
     },
-    onDeactivate: ({ scale }) => {
+    onDeactivate: ({ scale, canceled }) => {
       'worklet';
       previewScale.set(withTiming(1, { duration: durationsMs.control }));
-      scheduleOnRN(applyPinch, scale);
+      if (!canceled) {
+        scheduleOnRN(applyPinch, scale);
+      }
     },
   });
 

@@ -11,7 +11,7 @@ import {
 import { View, VirtualizedList } from 'react-native';
 
 import { useFavoriteKeys } from '@/hooks/useFavorites';
-import { usePageInsets } from '@/hooks/useLayout';
+import { usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
 import type { MediaList } from '@/hooks/useMediaList';
 import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import type { MediaItem } from '@/services/api/types';
@@ -77,6 +77,7 @@ export function VirtualGrid({
   const isFocused = useIsFocused();
   const isPrefetchAllowed = useIsPrefetchAllowed();
   const bottomInset = usePageInsets().bottom;
+  const scrollIndicatorProps = useScrollIndicatorProps();
   const favoriteKeys = useFavoriteKeys();
 
   const metrics = useGridMetrics(width, list.total);
@@ -165,6 +166,7 @@ export function VirtualGrid({
           showsVerticalScrollIndicator={showsScrollIndicator}
           contentContainerStyle={tw`grow`}
           refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+          {...scrollIndicatorProps}
           {...scrollHandlers}
         />
       </PinchToResize>

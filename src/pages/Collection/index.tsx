@@ -29,8 +29,6 @@ export function CollectionPage({ route }: PageProps<'Collection'>) {
       }
     >
       <MediaGrid
-        // Navigating to another collection replaces the parameters, and must reset the scroll offset.
-        key={JSON.stringify(descriptor)}
         list={list}
         sections={sections}
         emptyState={

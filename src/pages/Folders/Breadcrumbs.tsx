@@ -31,6 +31,7 @@ export function Breadcrumbs({ path }: { path: FolderReference[] }) {
     <ScrollView
       ref={scrollRef}
       horizontal
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       style={tw`-mt-2 shrink-0 grow-0`}

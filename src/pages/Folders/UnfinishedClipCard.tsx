@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CardCaption } from '@/components/Carousel';
 import { CornerBadge } from '@/components/CornerBadge';
 import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
-import { palette } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSavePosition } from '@/hooks/usePlaybackPositions';
 import type { PlaybackPosition } from '@/services/database/playbackPositions';
@@ -35,15 +34,11 @@ export function UnfinishedClipCard({ position }: { position: PlaybackPosition })
       >
         <Thumbnail path={clip.thumbPath} size={CARD_WIDTH} fallbackIcon="videocam-outline" />
         <CornerBadge icon="play" label={remainingText} style={tw`left-1.5 top-2`} />
-        <LinearGradient
-          colors={['transparent', palette.scrim]}
-          locations={[0, 0.55]}
-          style={tw`px-2 pb-1 pt-5`}
-        >
+        <CardCaption style={tw`px-2 pb-1`}>
           <AppText variant="caption" isBold numberOfLines={1}>
             {clip.title}
           </AppText>
-        </LinearGradient>
+        </CardCaption>
         <View style={tw`h-[3px] flex-row bg-raised`}>
           <View style={[tw`bg-accent`, { width: (CARD_WIDTH * positionMs) / durationMs }]} />
         </View>

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import { useCallback, useMemo } from 'react';
 
+import { LazyItem } from '@/components/LazyScrollView';
 import { ItemRow } from '@/components/MediaGrid/ItemRow';
 import { useGridMetrics } from '@/components/MediaGrid/useGridMetrics';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -54,16 +55,17 @@ export function ItemGroup({ group, results, onOpen }: ItemGroupProps) {
         )}
       </SectionTitle>
       {range(0, previewCount, columnCount).map(firstIndex => (
-        <ItemRow
-          key={firstIndex}
-          kind="tile"
-          getItem={index => items[index]}
-          firstIndex={firstIndex}
-          itemCount={Math.min(columnCount, previewCount - firstIndex)}
-          metrics={metrics}
-          favoriteKeys={favoriteKeys}
-          onOpenItem={openItem}
-        />
+        <LazyItem key={firstIndex}>
+          <ItemRow
+            kind="tile"
+            getItem={index => items[index]}
+            firstIndex={firstIndex}
+            itemCount={Math.min(columnCount, previewCount - firstIndex)}
+            metrics={metrics}
+            favoriteKeys={favoriteKeys}
+            onOpenItem={openItem}
+          />
+        </LazyItem>
       ))}
     </>
   );

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Touchable } from '@/components/Touchable';
-import { usePageInsets } from '@/hooks/useLayout';
+import { usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { tw } from '@/styles/tw';
 
@@ -16,6 +16,7 @@ import { SectionAction } from './SectionAction';
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }) {
   const [recentSearches, setRecentSearches] = useSetting('recentSearches');
   const { bottom } = usePageInsets();
+  const scrollIndicatorProps = useScrollIndicatorProps();
 
   if (recentSearches.length === 0) {
     return (
@@ -30,8 +31,8 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={{ paddingBottom: bottom }}
+      {...scrollIndicatorProps}
     >
       <SectionTitle title="Recent searches">
         <SectionAction

@@ -1,14 +1,15 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { memo, useCallback, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { LazyScrollView } from '@/components/LazyScrollView';
 import { PinchToResize } from '@/components/MediaGrid/PinchToResize';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { ThumbnailsPausedContext } from '@/components/Thumbnail';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePageInsets } from '@/hooks/useLayout';
+import { usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
 import type { SearchResults } from '@/hooks/useSearch';
 import { tw } from '@/styles/tw';
 import { formatQuantity } from '@/utils/format';
@@ -34,6 +35,7 @@ export const ResultGroups = memo(function ResultGroups({
 }: ResultGroupsProps) {
   const isFocused = useIsFocused();
   const { bottom } = usePageInsets();
+  const scrollIndicatorProps = useScrollIndicatorProps();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const handleOpen = useCallback(() => onOpenResult(results.query), [onOpenResult, results.query]);
   useScrollToTop(scrollRef);
@@ -42,12 +44,14 @@ export const ResultGroups = memo(function ResultGroups({
   return (
     <ThumbnailsPausedContext value={!isFocused}>
       <PinchToResize>
-        <ScrollView
+        <LazyScrollView
           ref={scrollRef}
+          testID="search-results"
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom: bottom + PAGE_MARGIN }}
           refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+          {...scrollIndicatorProps}
         >
           {results.truncated && (
             <Banner
@@ -59,7 +63,7 @@ export const ResultGroups = memo(function ResultGroups({
           <CollectionGroup results={results} onOpen={handleOpen} />
           <ItemGroup group="photos" results={results} onOpen={handleOpen} />
           <ItemGroup group="clips" results={results} onOpen={handleOpen} />
-        </ScrollView>
+        </LazyScrollView>
       </PinchToResize>
     </ThumbnailsPausedContext>
   );

@@ -6,7 +6,7 @@ import { useGridMetrics } from '@/components/MediaGrid/useGridMetrics';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { SectionTitle } from '@/components/SectionTitle';
 import { StackHeader } from '@/components/StackHeader';
-import { usePageInsets } from '@/hooks/useLayout';
+import { usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
 import { useIsPrefetchAllowed } from '@/hooks/useNetwork';
 import { useSearch } from '@/hooks/useSearch';
 import { formatMatchCount, quoteQuery } from '@/services/search/searchText';
@@ -19,11 +19,12 @@ const INITIAL_ROW_COUNT = 5;
 /** Every collection that matches a query. The Search page beneath it keeps the results loaded. */
 export function SearchCollectionsPage({ route }: PageProps<'SearchCollections'>) {
   const { query } = route.params;
-  const { data, refetch } = useSearch(query);
-  const collections = data?.collections ?? [];
+  const { results, refresh } = useSearch(query);
+  const collections = results?.collections ?? [];
   const metrics = useGridMetrics().card;
   const isPrefetchAllowed = useIsPrefetchAllowed();
   const { bottom } = usePageInsets();
+  const scrollIndicatorProps = useScrollIndicatorProps();
 
   return (
     <GridPage header={<StackHeader title={quoteQuery(query)} />}>
@@ -36,7 +37,8 @@ export function SearchCollectionsPage({ route }: PageProps<'SearchCollections'>)
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={isPrefetchAllowed ? 3 : 1.25}
         contentContainerStyle={{ paddingBottom: bottom }}
-        refreshControl={<PullToRefresh onRefresh={refetch} />}
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        {...scrollIndicatorProps}
       />
     </GridPage>
   );

@@ -1,10 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { GridSkeleton } from '@/components/MediaGrid/GridSkeleton';
-import type { SearchResults } from '@/hooks/useSearch';
+import type { Search } from '@/hooks/useSearch';
 import { useSelectedLibrary } from '@/hooks/useSelectedLibrary';
 import { useUnreachableRedirect } from '@/hooks/useUnreachableRedirect';
 import { isGoneError } from '@/services/api/errors';
@@ -13,7 +11,7 @@ import { quoteQuery } from '@/services/search/searchText';
 import { countMatches, ResultGroups } from './ResultGroups';
 
 interface SearchOutcomeProps {
-  search: UseQueryResult<SearchResults>;
+  search: Search;
   /** Must be memoized. */
   onOpenResult: (query: string) => void;
   onClear: () => void;
@@ -21,12 +19,12 @@ interface SearchOutcomeProps {
 
 /** The results of a search, or its loading, error or empty state. */
 export function SearchOutcome({ search, onOpenResult, onClear }: SearchOutcomeProps) {
-  const { data: results, error, refetch } = search;
+  const { results, error, retry, refresh } = search;
   const { server, library } = useSelectedLibrary();
   useUnreachableRedirect(error);
 
   if (error && (!results || isGoneError(error))) {
-    return <ErrorState error={error} server={server} onRetry={refetch} />;
+    return <ErrorState error={error} server={server} onRetry={retry} />;
   }
   if (!results) {
     return <GridSkeleton cellKind="tile" />;
@@ -47,7 +45,7 @@ export function SearchOutcome({ search, onOpenResult, onClear }: SearchOutcomePr
       key={results.query}
       results={results}
       onOpenResult={onOpenResult}
-      onRefresh={refetch}
+      onRefresh={refresh}
     />
   );
 }

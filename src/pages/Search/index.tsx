@@ -1,8 +1,11 @@
+import { KeyboardAvoidingView } from 'react-native';
+
 import { GridPage } from '@/components/GridPage';
 import { SlideshowButton } from '@/components/SlideshowButton';
 import { TabHeader } from '@/components/TabHeader';
 import { useSearch, type SearchResults } from '@/hooks/useSearch';
 import { quoteQuery } from '@/services/search/searchText';
+import { tw } from '@/styles/tw';
 
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
@@ -17,23 +20,30 @@ export function SearchPage() {
     <GridPage
       header={
         <TabHeader title="Search">
-          {search.data && <ResultsSlideshowButton results={search.data} />}
+          {search.results && <ResultsSlideshowButton results={search.results} />}
         </TabHeader>
       }
       subheader={
         <SearchField
           text={text}
-          isBusy={search.isPlaceholderData}
+          isBusy={search.hasPreviousResults}
           onChangeText={changeText}
           onSubmit={() => submitText(text)}
         />
       }
     >
-      {query === '' ? (
-        <RecentSearches onSelect={submitText} />
-      ) : (
-        <SearchOutcome search={search} onOpenResult={confirmQuery} onClear={() => changeText('')} />
-      )}
+      {/* An edge-to-edge Android window, like an iOS one, is not resized for the keyboard. */}
+      <KeyboardAvoidingView testID="search-content" behavior="padding" style={tw`flex-1`}>
+        {query === '' ? (
+          <RecentSearches onSelect={submitText} />
+        ) : (
+          <SearchOutcome
+            search={search}
+            onOpenResult={confirmQuery}
+            onClear={() => changeText('')}
+          />
+        )}
+      </KeyboardAvoidingView>
     </GridPage>
   );
 }

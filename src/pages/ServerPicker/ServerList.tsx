@@ -39,7 +39,14 @@ export function ServerList({ notice }: { notice: ReactNode }) {
       title="Choose a server"
       subtitle={`Signed in as ${username}`}
       notice={notice}
-      footer={<SwitchAccountButton />}
+      footer={
+        <>
+          {servers && (
+            <Button label="Refresh" variant="text" isBusy={isFetching} onPress={() => refetch()} />
+          )}
+          <SwitchAccountButton />
+        </>
+      }
       onRefresh={refetch}
     >
       {servers?.map(server => (

@@ -1,11 +1,9 @@
 import dayjs from 'dayjs';
-import { LinearGradient } from 'expo-linear-gradient';
 
 import { AppText } from '@/components/AppText';
-import { Carousel } from '@/components/Carousel';
+import { CardCaption, Carousel } from '@/components/Carousel';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
-import { palette } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Schemas } from '@/services/api/types';
 import { tw } from '@/styles/tw';
@@ -37,15 +35,11 @@ function AnniversaryCard({ date, count, cover }: Anniversary) {
       style={[tw`justify-end overflow-hidden rounded-card bg-card`, { width: CARD_WIDTH }]}
     >
       <Thumbnail path={cover.thumbPath} size={CARD_WIDTH} />
-      <LinearGradient
-        colors={['transparent', palette.scrim]}
-        locations={[0, 0.7]}
-        style={tw`px-2.5 pb-2 pt-7`}
-      >
+      <CardCaption style={tw`px-2.5 pb-2`}>
         <AppText variant="label" isBold numberOfLines={1} adjustsFontSizeToFit>
           {age}
         </AppText>
-      </LinearGradient>
+      </CardCaption>
     </Touchable>
   );
 }

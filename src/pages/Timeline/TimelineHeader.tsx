@@ -2,12 +2,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { SlideshowButton } from '@/components/SlideshowButton';
+import { SubtitleButton } from '@/components/SubtitleButton';
 import { TabHeader } from '@/components/TabHeader';
-import { Touchable } from '@/components/Touchable';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useContentWidth, useFontScale } from '@/hooks/useLayout';
 import type { MediaList } from '@/hooks/useMediaList';
-import { tw } from '@/styles/tw';
 
 /** The width of the year and both buttons in one row, at a font scale of 1. */
 const SINGLE_ROW_WIDTH = 360;
@@ -36,16 +35,12 @@ function YearHeader({ list, year, onClearYear }: TimelineHeaderProps) {
   useBackHandler(onClearYear);
 
   const clearLink = (
-    <Touchable
-      aria-label={CLEAR_YEAR_LABEL}
-      onPress={onClearYear}
-      style={tw`-my-3 flex-row items-center gap-1 py-3`}
-    >
+    <SubtitleButton aria-label={CLEAR_YEAR_LABEL} onPress={onClearYear}>
       <Icon name="close-circle" size={16} color="highlight" />
       <AppText variant="label" color="highlight" isBold>
         {CLEAR_YEAR_LABEL}
       </AppText>
-    </Touchable>
+    </SubtitleButton>
   );
   const clearChip = (
     <Button
