@@ -56,3 +56,14 @@ test('updating replaces changed favorites in place and adds none', async () => {
   expect(updatedCount).toBe(1);
   expect(await selectFavorites(database, SCOPE)).toEqual([clip, renamedPhoto]);
 });
+
+test('updating finds each favorite by its rating key, with no scan of the table', async () => {
+  const runAsync = jest.spyOn(database, 'runAsync');
+
+  await updateFavorites(database, SCOPE, [photo]);
+
+  const [sql, values] = runAsync.mock.lastCall;
+  const plan = JSON.stringify(await database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, values));
+  expect(plan).toContain('rating_key=?');
+  expect(plan).not.toContain('SCAN favorites');
+});

@@ -34,16 +34,16 @@ export async function updateFavorites(
   { accountUuid, serverId }: LibraryScope,
   items: MediaItem[],
 ): Promise<number> {
+  // MATERIALIZED and CROSS JOIN fix the loop order: one index lookup for each item.
   const { changes } = await database.runAsync(
-    `UPDATE favorites SET item_json = changed.item_json
-     FROM (
-       -- CROSS JOIN fixes the loop order: one index lookup for each item.
+    `WITH changed AS MATERIALIZED (
        SELECT stored.id, item.value AS item_json
        FROM json_each(?) AS item CROSS JOIN favorites AS stored
        WHERE stored.account_uuid = ? AND stored.server_id = ?
          AND stored.rating_key = item.value ->> 'ratingKey' AND stored.item_json <> item.value
-     ) AS changed
-     WHERE favorites.id = changed.id`,
+     )
+     UPDATE favorites SET item_json = changed.item_json
+     FROM changed WHERE favorites.id = changed.id`,
     [JSON.stringify(items), accountUuid, serverId],
   );
   return changes;
