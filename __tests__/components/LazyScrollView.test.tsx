@@ -16,10 +16,10 @@ async function renderOnNetwork(isMetered: boolean) {
   await setNetwork(services, { isMetered });
 }
 
-/** Sends the layout events of a scroll view that shows only its first item. */
+/** Sends the layout events of a scroll view that shows one row, or "Play all" and one cover. */
 async function layOutScrollView(testId: string, axis: 'x' | 'y') {
   const scrollView = await screen.findByTestId(testId);
-  const layout = { x: 0, y: 0, width: ITEM_SIZE, height: ITEM_SIZE };
+  const layout = { x: 0, y: 0, width: 2 * ITEM_SIZE, height: ITEM_SIZE };
   await fireEvent(scrollView, 'layout', { nativeEvent: { layout } });
   for (const [index, item] of scrollView.queryAll(({ props }) => props.onLayout).entries()) {
     await fireEvent(item, 'layout', {

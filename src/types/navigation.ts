@@ -2,6 +2,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 
 import type { FolderReference, ServerSummary } from '@/services/api/types';
 import type { ListDescriptor } from '@/services/lists/listDescriptor';
+import type { SlideshowList } from '@/services/slideshow/sources/types';
 
 /** The stack inside each tab. Its first screen is the tab's own page. */
 export type TabStackRoutes = {
@@ -28,7 +29,7 @@ export type RootRoutes = {
   /** `thumbnailSize` is the opening tile's size in points, whose image is already cached. */
   Viewer: { list: ListDescriptor; index: number; thumbnailSize: number };
   /** `startIndex` is an index into `list`. */
-  Slideshow: { title: string; list: ListDescriptor; startIndex?: number };
+  Slideshow: { title: string; list: SlideshowList; startIndex?: number };
   Pro: undefined;
 };
 

@@ -36,6 +36,17 @@ test('an "On this day" card plays that day', async () => {
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
 });
 
+test('"Play all" plays this day of every earlier year', async () => {
+  const takenAt = dayjs().subtract(8, 'years').format('YYYY-MM-DD');
+  const { press } = await renderSlideshowSource({ items: [...items, buildPhoto({ takenAt })] });
+  await press('Timeline', 'tab');
+
+  await press(/^Play all/);
+
+  expect(getSlideTitle()).toBe('Boats');
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
 test('Favorites plays the favorites', async () => {
   const { services, press, restartApp, startSlideshow } = await renderSlideshowSource({ items });
   await insertFavorites(services.database, SCOPE, [garden]);

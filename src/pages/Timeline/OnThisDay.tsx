@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { AppText } from '@/components/AppText';
 import { CardCaption, Carousel } from '@/components/Carousel';
+import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -9,17 +10,38 @@ import type { Schemas } from '@/services/api/types';
 import { tw } from '@/styles/tw';
 import { formatDate, formatQuantity } from '@/utils/format';
 
+const TITLE = 'On this day';
 const CARD_WIDTH = 132;
 
 type Anniversary = Schemas['OnThisDayEntry'];
 
 export function OnThisDay({ anniversaries }: { anniversaries: Anniversary[] }) {
   return (
-    <Carousel title="On this day">
+    <Carousel title={TITLE}>
+      <PlayCard dates={anniversaries.map(({ date }) => date)} />
       {anniversaries.map(anniversary => (
         <AnniversaryCard key={anniversary.date} {...anniversary} />
       ))}
     </Carousel>
+  );
+}
+
+function PlayCard({ dates }: { dates: string[] }) {
+  const navigation = useAppNavigation();
+
+  return (
+    <Touchable
+      aria-label="Play all years of this day"
+      onPress={() =>
+        navigation.navigate('Slideshow', { title: TITLE, list: { kind: 'days', dates } })
+      }
+      style={tw`w-20 items-center justify-center gap-1 rounded-card bg-card px-2`}
+    >
+      <Icon name="play-circle" size={40} />
+      <AppText variant="label" isBold numberOfLines={1} adjustsFontSizeToFit>
+        Play all
+      </AppText>
+    </Touchable>
   );
 }
 
