@@ -20,6 +20,16 @@ test('progress shows until the first slide has loaded', async () => {
   expect(screen.getByRole('progressbar', { name: 'Starting slideshow…' })).toBeOnTheScreen();
 });
 
+test('a slide has a blurred copy of itself as its backdrop', async () => {
+  await renderSlideshow({ items: photos.slice(0, 1) });
+
+  const [backdrop] = screen
+    .getByTestId('slide', { includeHiddenElements: true })
+    .queryAll(element => element.props.blurRadius > 0);
+
+  expect(new URL(backdrop.props.source[0].uri).searchParams.get('path')).toBe(photos[0].thumbPath);
+});
+
 test('"Play again" restarts a slideshow that has ended', async () => {
   const { press } = await renderSlideshow({ items: photos });
   await advanceTime(10_000);

@@ -53,6 +53,14 @@ test('stepping away from a clip pauses it', async () => {
   expect(videoPlayer.playing).toBe(false);
 });
 
+test('stepping past the only clip before it starts ends the slideshow normally', async () => {
+  const { getState, step } = await startPlayer([clip]);
+
+  await step(1);
+
+  expect(getState().status).toBe('ended');
+});
+
 test('a paused clip is not treated as stalled', async () => {
   const { player, videoPlayer, shownTitles } = await playUntilClip();
 

@@ -22,7 +22,7 @@ export class SlideshowPlayer {
   private readonly sequenceLoader: SequenceLoader;
   private readonly slideLoader: SlideLoader;
   private readonly timer = new SlideTimer({
-    onProgress: () => (this.hasPlayedAnyItem = true),
+    onProgress: () => (this.hasPlayableItem = true),
     onFinish: () => this.handleSlideFinish(),
     onFailure: () => this.handleClipFailure(),
   });
@@ -30,7 +30,7 @@ export class SlideshowPlayer {
   private output?: SlideOutput;
   /** Defined while a sequence is loading, and after `attachOutput`'s cleanup interrupts that. */
   private sequenceLoad?: AbortController;
-  private hasPlayedAnyItem = false;
+  private hasPlayableItem = false;
 
   constructor(
     dependencies: PlayerDependencies,
@@ -91,13 +91,15 @@ export class SlideshowPlayer {
   }
 
   step(direction: Direction): void {
+    // An item that is stepped over has not failed.
+    this.hasPlayableItem = true;
     this.queue?.step(direction);
   }
 
   /** Plays from the beginning, with a new permutation if shuffled. */
   restart(): void {
     this.discardQueue();
-    this.hasPlayedAnyItem = false;
+    this.hasPlayableItem = false;
     this.sequenceLoader.clearAnchors();
     this.pageLoader.clearFailures();
     this.slideLoader.clearFailures();
@@ -158,7 +160,7 @@ export class SlideshowPlayer {
   }
 
   private handleSlideFinish(): void {
-    this.hasPlayedAnyItem = true;
+    this.hasPlayableItem = true;
     if (!this.store.getState().isWaiting) {
       this.step(1);
     }
@@ -176,9 +178,7 @@ export class SlideshowPlayer {
     this.timer.stop();
     this.output?.surface.setPaused(true);
     this.store.setState(
-      this.hasPlayedAnyItem
-        ? { status: 'ended' }
-        : { status: 'unplayable', currentItem: undefined },
+      this.hasPlayableItem ? { status: 'ended' } : { status: 'unplayable', currentItem: undefined },
     );
   }
 
