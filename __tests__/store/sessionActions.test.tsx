@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { TOKEN_RENEWAL_AGE_MS } from '@/store/sessionActions';
-import { flushRequests, openTab, pressButton } from '@tests/support/browsing';
+import { flushRequests, openTab, pressButton, selectTile } from '@tests/support/browsing';
 import { buildPhoto } from '@tests/support/builders';
 import { advanceTime, setAppState } from '@tests/support/device';
 import { findCell, ITEMS_ROUTE } from '@tests/support/grid';
@@ -15,6 +15,12 @@ async function signOut() {
   await app.user.press(screen.getByRole('button', { name: 'Use another account' }));
   await screen.findByRole('button', { name: 'Sign in' });
   return app;
+}
+
+async function signOutInSettings() {
+  await openTab('Settings');
+  await pressButton('Sign out, ada');
+  await pressButton('Sign out');
 }
 
 async function activateAfter(durationMs: number) {
@@ -51,15 +57,34 @@ test('a page that arrives after signing out is not stored', async () => {
   const { backend, services } = await renderApp();
   const releasePages = backend.holdResponses(ITEMS_ROUTE);
   await openTab('Timeline');
-  await openTab('Settings');
-  await pressButton('Sign out, ada');
-  await pressButton('Sign out');
+  await signOutInSettings();
 
   releasePages();
   await flushRequests();
 
   expect(await services.database.getAllAsync('SELECT key FROM cached_queries', [])).toEqual([]);
 });
+
+test.each([
+  ['account-1', 'Beach, 2 July 2023, favorite'],
+  ['account-2', 'Beach, 2 July 2023'],
+])(
+  'after account-1 signs out, %s sees its favorite as "%s"',
+  async (accountUuid, expectedLabel) => {
+    const { backend, user } = await renderApp({ items: [buildPhoto({ title: 'Beach' })] });
+    await selectTile('Beach');
+    await pressButton('Add to favorites');
+    await signOutInSettings();
+    backend.account.accountUuid = accountUuid;
+
+    await pressButton('Sign in');
+    await user.press(await findCell('Home NAS'));
+    await user.press(await screen.findByRole('button', { name: 'Family Photos' }));
+    await flushRequests();
+
+    expect(await findCell('Beach')).toHaveAccessibleName(expectedLabel);
+  },
+);
 
 test('a cache that cannot be cleared on sign-out is reported as an error event', async () => {
   jest.spyOn(Image, 'clearDiskCache').mockRejectedValueOnce(new Error('disk I/O error'));

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { RECOVERY_INTERVAL_MS } from '@/services/api/queryClient';
 import { flushRequests, openTab, pressButton, setNetwork } from '@tests/support/browsing';
@@ -49,6 +50,20 @@ test('reconnecting refreshes the page and removes the banner', async () => {
 
   expect(getTileTitles()).toEqual(['Beach', 'Added']);
   expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+});
+
+test('pulling down refreshes the page, with a spinner until the reply', async () => {
+  const { backend } = await renderVisitedGrid();
+  backend.items.push(buildPhoto({ title: 'Added' }));
+  const releasePages = backend.holdResponses(ITEMS_ROUTE);
+
+  await act(() => void RefreshControl.latestRef.props.onRefresh());
+  expect(RefreshControl.latestRef.props.refreshing).toBe(true);
+  releasePages();
+  await flushRequests();
+
+  expect(RefreshControl.latestRef.props.refreshing).toBe(false);
+  expect(getTileTitles()).toEqual(['Beach', 'Added']);
 });
 
 test('a page first opened offline says "No connection" and loads on reconnect', async () => {

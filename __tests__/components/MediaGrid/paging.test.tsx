@@ -60,6 +60,22 @@ test('a failed page is retried without any action', async () => {
   expect(await findCell('Photo 103')).toBeOnTheScreen();
 });
 
+test.each([
+  ['upstream_timeout', 3],
+  ['invalid_request', 1],
+] as const)(
+  'a page that fails with %s is requested %i times before its retry cell',
+  async (fault, expectedCount) => {
+    const { backend } = await renderLongGrid();
+    backend.faults.set(ITEMS_ROUTE, fault);
+
+    await scrollGridToItem(96);
+    await screen.findByText('Couldn’t load more');
+
+    expect(getPageStarts(backend).filter(start => start === 100)).toHaveLength(expectedCount);
+  },
+);
+
 test('a list that grows during a scroll shows no duplicate and catches up', async () => {
   const { backend } = await renderLongGrid();
   backend.items.unshift(buildPhoto({ title: 'Added' }));
