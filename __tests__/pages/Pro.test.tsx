@@ -95,7 +95,7 @@ test('Restore finds a purchase made on another device', async () => {
 
 test.each([
   [/^Yearly, /, 'pending', /^Your purchase is waiting for approval/],
-  [/^Yearly, /, 'cancelled', /^Cancelled/],
+  [/^Yearly, /, 'cancelled', /^Canceled/],
   [/^Buy once, /, 'failed', /^The purchase didn’t go through/],
   [/^Buy once, /, 'store_unavailable', /^The store isn’t available/],
   [/^Restore/, 'success', /^There’s no active purchase to restore/],

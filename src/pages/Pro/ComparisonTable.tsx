@@ -7,7 +7,7 @@ import { tw } from '@/styles/tw';
 
 /** The columns have fixed widths, which fit text up to this scale. */
 const MAX_CELL_FONT_SCALE = 1.2;
-const FREE_COLUMN_STYLE = tw`w-12 items-center`;
+const FREE_COLUMN_STYLE = tw`w-10 items-center`;
 const PRO_COLUMN_STYLE = tw`w-21 items-center`;
 
 type Availability = boolean | string;
@@ -16,7 +16,7 @@ const FEATURES: { name: string; detail?: string; free: Availability; pro: Availa
   { name: 'Browse, search, favorites', free: true, pro: true },
   { name: 'Slideshows and mirroring', free: true, pro: true },
   { name: 'Saves to your gallery', free: String(FREE_SAVE_LIMIT), pro: 'Unlimited' },
-  { name: 'Big-screen slideshows', detail: 'Only the photos on your TV', free: false, pro: true },
+  { name: 'Big-screen slideshows', detail: 'Just photos on the TV', free: false, pro: true },
 ];
 
 export function ComparisonTable() {
@@ -69,7 +69,7 @@ function Cell({ availability, isPro = false }: { availability: Availability; isP
         </AppText>
       ) : (
         <Icon
-          name={availability ? 'checkmark' : 'remove'}
+          name={availability ? 'checkmark-circle' : 'remove'}
           size={20}
           color={isPro ? 'highlight' : 'secondary'}
         />

@@ -18,7 +18,7 @@ export function ProActions({ request }: { request: BillingRequest }) {
   const { bottom } = usePageInsets();
 
   return (
-    <View style={[tw`gap-2 pt-2`, { paddingBottom: bottom + 4 }]}>
+    <View style={[tw`gap-2 pt-2`, { paddingBottom: bottom + 12 }]}>
       {errorMessage !== null && <Banner icon="alert-circle-outline" message={errorMessage} />}
       {tier === 'free' && !trialUsed && (
         <>
@@ -41,6 +41,7 @@ export function ProActions({ request }: { request: BillingRequest }) {
           variant="text"
           isBusy={pendingAction === 'restore'}
           onPress={() => runAction('restore')}
+          style={tw`-my-2`}
         />
       )}
     </View>

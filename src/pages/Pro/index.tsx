@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,8 +7,9 @@ import { Glow, Logo } from '@/components/Brand';
 import { EscapeView } from '@/components/EscapeView';
 import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
+import { palette } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFontScale, usePageInsets } from '@/hooks/useLayout';
+import { useFontScale, useHasSidebar, usePageInsets } from '@/hooks/useLayout';
 import { useCanDownload } from '@/hooks/useSaves';
 import { useSelectedLibrary } from '@/hooks/useSelectedLibrary';
 import { tw } from '@/styles/tw';
@@ -22,7 +24,7 @@ import { useBillingRequest, type BillingRequest } from './useBillingRequest';
 const MIN_PINNED_WINDOW_HEIGHT = 540;
 const MIN_TWO_COLUMN_WINDOW_WIDTH = 660;
 const MIN_LOGO_WINDOW_HEIGHT = 720;
-const GLOW_HEIGHT = 280;
+const GLOW_HEIGHT_RATIO = 0.36;
 const COLUMN_STYLE = tw`w-full max-w-form self-center px-4`;
 
 export function ProPage() {
@@ -35,7 +37,7 @@ export function ProPage() {
   return (
     <EscapeView>
       <Page>
-        <Glow height={GLOW_HEIGHT} />
+        <Glow height={height * GLOW_HEIGHT_RATIO} />
         {hasTwoColumns ? <TwoColumns request={request} /> : <OneColumn request={request} />}
         <IconButton
           icon="close"
@@ -51,7 +53,8 @@ export function ProPage() {
 
 function OneColumn({ request }: { request: BillingRequest }) {
   const { height } = useWindowDimensions();
-  const areActionsPinned = height / useFontScale() >= MIN_PINNED_WINDOW_HEIGHT;
+  const isTabletLayout = useHasSidebar();
+  const areActionsPinned = height / useFontScale() >= MIN_PINNED_WINDOW_HEIGHT && !isTabletLayout;
   const actions = (
     <View style={COLUMN_STYLE}>
       <ProActions request={request} />
@@ -60,8 +63,11 @@ function OneColumn({ request }: { request: BillingRequest }) {
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false}>
-        <View style={[COLUMN_STYLE, tw`gap-3 pb-3`]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={isTabletLayout && tw`grow justify-center`}
+      >
+        <View style={[COLUMN_STYLE, tw`gap-3 pb-4`]}>
           <Hero />
           <DownloadsOffBanner />
           <PlanStatus />
@@ -70,7 +76,16 @@ function OneColumn({ request }: { request: BillingRequest }) {
         </View>
         {!areActionsPinned && actions}
       </ScrollView>
-      {areActionsPinned && actions}
+      {areActionsPinned && (
+        <View>
+          <LinearGradient
+            colors={['transparent', palette.page]}
+            pointerEvents="none"
+            style={tw`absolute inset-x-0 -top-4 h-4`}
+          />
+          {actions}
+        </View>
+      )}
     </>
   );
 }
@@ -80,28 +95,30 @@ function TwoColumns({ request }: { request: BillingRequest }) {
   const { bottom } = usePageInsets();
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow flex-row gap-4 px-4`}>
-      <View style={[tw`flex-1 gap-1`, { paddingBottom: bottom }]}>
-        <Hero />
-        <ComparisonTable />
-      </View>
-      <View style={tw`flex-1 justify-center gap-2 pt-4`}>
-        <DownloadsOffBanner />
-        <PlanStatus />
-        <PlanOptions request={request} />
-        <ProActions request={request} />
+    <ScrollView alwaysBounceVertical={false}>
+      <Hero />
+      <View style={tw`flex-row gap-4 px-4 pt-2`}>
+        <View style={[tw`flex-1`, { paddingBottom: bottom }]}>
+          <ComparisonTable />
+        </View>
+        <View style={tw`flex-1 gap-2`}>
+          <DownloadsOffBanner />
+          <PlanStatus />
+          <PlanOptions request={request} />
+          <ProActions request={request} />
+        </View>
       </View>
     </ScrollView>
   );
 }
 
 function Hero() {
-  const { height } = useWindowDimensions();
+  const hasLogo = useWindowDimensions().height >= MIN_LOGO_WINDOW_HEIGHT;
 
   return (
     <View style={tw`items-center gap-1 px-10 pb-2 pt-3.5`}>
-      {height >= MIN_LOGO_WINDOW_HEIGHT && <Logo size={60} />}
-      <AppText role="heading" variant="title" style={tw`text-center`}>
+      {hasLogo && <Logo size={60} />}
+      <AppText role="heading" variant="title" style={[tw`text-center`, hasLogo && tw`mt-1`]}>
         Safelight Pro
       </AppText>
       <AppText variant="label" style={tw`text-center opacity-80`}>

@@ -15,7 +15,7 @@ const FAILURE_MESSAGES: Record<BillingAction, string> = {
 
 const ERROR_MESSAGES: Record<Exclude<BillingErrorCode, 'failed'>, string> = {
   pending: 'Your purchase is waiting for approval. Once it’s approved, tap Restore purchases.',
-  cancelled: 'Cancelled. You haven’t been charged.',
+  cancelled: 'Canceled. You haven’t been charged.',
   nothing_to_restore: 'There’s no active purchase to restore on this store account.',
   store_unavailable: 'The store isn’t available right now. You haven’t been charged.',
   trial_used: 'You’ve already had the free trial.',

@@ -6,7 +6,7 @@ import { Page } from '@/components/Page';
 import { LinkRow, SwitchRow } from '@/components/SettingsRow';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePageInsets } from '@/hooks/useLayout';
+import { useHasSidebar, usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
 import { useSelectedLibrary } from '@/hooks/useSelectedLibrary';
 import { tw } from '@/styles/tw';
 
@@ -23,15 +23,20 @@ export function SettingsPage() {
   const navigation = useAppNavigation();
   const { server, library } = useSelectedLibrary();
   const { bottom } = usePageInsets();
+  const hasSidebar = useHasSidebar();
+  const scrollIndicatorProps = useScrollIndicatorProps();
 
   return (
     <Page>
-      <View style={[COLUMN_STYLE, tw`py-2.5`]}>
+      <View style={[COLUMN_STYLE, tw`justify-center py-2.5`, hasSidebar && tw`min-h-18`]}>
         <AppText role="heading" variant="title">
           Settings
         </AppText>
       </View>
-      <ScrollView contentContainerStyle={{ paddingBottom: bottom + PAGE_MARGIN }}>
+      <ScrollView
+        contentContainerStyle={{ paddingBottom: bottom + PAGE_MARGIN }}
+        {...scrollIndicatorProps}
+      >
         <View style={[COLUMN_STYLE, tw`gap-4.5 pt-1`]}>
           <ProCard />
           <SettingsGroup title="Library">

@@ -41,7 +41,7 @@ export function TvRemote({ player, header, panel }: TvRemoteProps) {
         alwaysBounceVertical={false}
         contentContainerStyle={[
           tw`w-full grow self-center px-4 py-3`,
-          isLandscape ? tw`flex-row gap-6` : tw`max-w-form gap-3`,
+          isLandscape ? tw`flex-row gap-6` : tw`gap-3`,
         ]}
       >
         <View style={[tw`min-h-32 gap-3`, isLandscape ? tw`flex-3` : tw`flex-1`]}>

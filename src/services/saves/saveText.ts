@@ -8,7 +8,7 @@ import { showToast } from '../device/toast';
 export const FAILURE_MESSAGES: Record<SaveFailure, string> = {
   connection_lost: 'Connection lost.',
   server_failed: 'The server didn’t answer.',
-  item_missing: 'No longer on the server.',
+  item_missing: 'No longer on Plex.',
   download_forbidden: 'The owner doesn’t allow downloads.',
   conversion_failed: 'Plex couldn’t make a JPEG of it.',
   storage_full: 'This device’s storage is full.',
