@@ -1,4 +1,4 @@
-export type SortOrder = 'asc' | 'desc';
+type SortOrder = 'asc' | 'desc';
 
 /** A list that the backend serves page by page. */
 export type PagedListDescriptor =
