@@ -18,7 +18,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, PAGE_MARGIN } from '@/constants/layout';
-import { durationsMs } from '@/constants/theme';
+import { durationsMs, palette } from '@/constants/theme';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { tw } from '@/styles/tw';
 
@@ -27,6 +27,8 @@ import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet };
+/** A shadow, because a border would add to the height that the sheet measures. */
+const OUTLINE_STYLE = { boxShadow: `0 0 0 1px ${palette.raised}` };
 
 /** Slides the sheet out, then runs `afterClose`. */
 type CloseSheet = (afterClose?: () => void) => void;
@@ -122,6 +124,7 @@ export function Sheet({
           handleComponent={Handle}
           style={[
             tw`rounded-t-sheet bg-sheet`,
+            OUTLINE_STYLE,
             { marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) },
           ]}
           onChange={focusTitle}
@@ -140,7 +143,12 @@ export function Sheet({
                     </AppText>
                   )}
                 </View>
-                <IconButton icon="close" label="Close" onPress={() => closeSheet()} />
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  onPress={() => closeSheet()}
+                  style={tw`self-start`}
+                />
               </View>
             </View>
             <View style={[tw`px-5`, { paddingBottom: insets.bottom + PAGE_MARGIN }]}>

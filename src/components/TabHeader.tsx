@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHasSidebar } from '@/hooks/useLayout';
+import { useHasSidebar, useIsShortWindow } from '@/hooks/useLayout';
 import { tw } from '@/styles/tw';
 
 import { AppText } from './AppText';
@@ -20,10 +20,16 @@ interface TabHeaderProps {
 /** The header of a tab's first page. On tablets the sidebar switches libraries instead. */
 export function TabHeader({ title, subtitle, accessory, children }: TabHeaderProps) {
   const hasSidebar = useHasSidebar();
+  const isShort = useIsShortWindow();
 
   return (
-    <View style={tw`min-h-18 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2`}>
-      <View style={tw`max-w-full items-start`}>
+    <View
+      style={[
+        tw`flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2`,
+        isShort ? tw`min-h-15` : tw`min-h-18`,
+      ]}
+    >
+      <View style={[tw`max-w-full`, isShort ? tw`flex-row items-center gap-4` : tw`items-start`]}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>

@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import type { PaletteColor } from '@/constants/theme';
+import { palette, type PaletteColor } from '@/constants/theme';
 import { tw } from '@/styles/tw';
 
 import { AppText } from './AppText';
@@ -39,7 +39,12 @@ function ToastBody({ icon, color, message }: ToastBodyProps) {
     return null;
   }
   return (
-    <View style={tw`mx-4 max-w-form flex-row items-center gap-2 rounded-sheet bg-raised px-4 py-3`}>
+    <View
+      style={[
+        tw`mx-4 max-w-form flex-row items-center gap-2 rounded-3xl border border-track bg-raised px-4 py-3`,
+        { boxShadow: `0 4px 20px ${palette.page}` },
+      ]}
+    >
       <Icon name={icon} size={20} color={color} />
       <AppText variant="label" style={tw`shrink`}>
         {message}

@@ -18,7 +18,12 @@ export function Sidebar({ selectedIndex, onSelect }: TabListProps) {
   const selectLibrary = useSelectLibrary();
 
   return (
-    <View style={[tw`bg-sheet`, { width: SIDEBAR_WIDTH, paddingTop: top, paddingLeft: left }]}>
+    <View
+      style={[
+        tw`border-r-2 border-page bg-sheet`,
+        { width: SIDEBAR_WIDTH, paddingTop: top, paddingLeft: left },
+      ]}
+    >
       <ScrollView contentContainerStyle={[tw`px-3.5`, { paddingBottom: bottom }]}>
         <View style={tw`mb-2 min-h-18 flex-row items-center gap-2.5 px-2.5`}>
           <Logo size={30} />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { useIsShortWindow, useTabBarHeight } from '@/hooks/useLayout';
 import { tw } from '@/styles/tw';
 
 import { TAB_LIST_PROPS, TABS, type TabListProps } from './tabs';
@@ -17,6 +17,8 @@ export function TabBar({
   blurTarget,
 }: TabListProps & Pick<BlurViewProps, 'blurTarget'>) {
   const { bottom, left, right } = useSafeAreaInsets();
+  const height = useTabBarHeight();
+  const isShort = useIsShortWindow();
 
   return (
     <View
@@ -34,7 +36,7 @@ export function TabBar({
         style={tw`absolute inset-0`}
       />
       <View style={tw`absolute inset-0 border-t border-control bg-page/75`} />
-      <View {...TAB_LIST_PROPS} style={[tw`flex-row`, { height: TAB_BAR_HEIGHT }]}>
+      <View {...TAB_LIST_PROPS} style={[tw`flex-row`, { height }]}>
         {TABS.map(({ name, icon, selectedIcon }, index) => {
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'highlight' : 'secondary';
@@ -47,7 +49,10 @@ export function TabBar({
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
               onPress={() => onSelect(index)}
-              style={tw`flex-1 items-center justify-center gap-0.5 pt-1`}
+              style={[
+                tw`flex-1 items-center justify-center`,
+                isShort ? tw`flex-row gap-1.5` : tw`gap-0.5 pt-0.5`,
+              ]}
             >
               <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
               <AppText

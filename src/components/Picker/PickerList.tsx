@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { PAGE_MARGIN } from '@/constants/layout';
-import { usePageInsets } from '@/hooks/useLayout';
+import { useHasSidebar, usePageInsets } from '@/hooks/useLayout';
 import { tw } from '@/styles/tw';
 
 import { AppText } from '../AppText';
@@ -17,7 +17,7 @@ interface PickerListProps {
   subtitle: string;
   /** Shown above the cards. */
   notice?: ReactNode;
-  /** Pinned to the bottom while the cards fit. */
+  /** On a phone, pinned to the bottom while the cards fit. */
   footer?: ReactNode;
   onRefresh: () => Promise<unknown>;
   /** The cards. A skeleton shows while this is undefined. */
@@ -33,12 +33,14 @@ export function PickerList({
   children,
 }: PickerListProps) {
   const { bottom } = usePageInsets();
+  const isTabletLayout = useHasSidebar();
 
   return (
     <ScrollView
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[
         tw`w-full max-w-form grow gap-3 self-center px-4`,
+        isTabletLayout && tw`pt-24`,
         { paddingBottom: bottom + PAGE_MARGIN },
       ]}
     >
@@ -52,7 +54,7 @@ export function PickerList({
       </View>
       {notice}
       {children ?? <CardSkeletons />}
-      <View style={tw`grow justify-end`}>{footer}</View>
+      <View style={!isTabletLayout && tw`grow justify-end`}>{footer}</View>
     </ScrollView>
   );
 }

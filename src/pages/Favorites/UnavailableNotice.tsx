@@ -6,11 +6,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useChangeFavorites } from '@/hooks/useFavorites';
 import type { MediaItem } from '@/services/api/types';
 import { tw } from '@/styles/tw';
-import { formatCount } from '@/utils/format';
+import { formatQuantity } from '@/utils/format';
 
 export function UnavailableNotice({ items }: { items: MediaItem[] }) {
   const changeFavorites = useChangeFavorites();
-  const message = `${formatCount(items.length)} no longer on Plex`;
+  const message = `${formatQuantity(items.length, 'item')} no longer on Plex`;
   useAnnouncement(message);
 
   return (

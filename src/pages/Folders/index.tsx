@@ -23,9 +23,10 @@ export function FoldersPage({ route }: PageProps<'Folders' | 'Folder'>) {
   const { list, sections, order, openFolder } = useFolderList(path);
   const continueWatchingHeader = useContinueWatchingHeader();
 
+  const isSortable = list.total === undefined ? !list.error : list.total > 0;
   const actions = (
     <>
-      {list.total !== 0 && <SortButton />}
+      {isSortable && <SortButton />}
       <SlideshowButton title={folder?.title ?? library.title} list={list} />
     </>
   );
@@ -52,7 +53,7 @@ export function FoldersPage({ route }: PageProps<'Folders' | 'Folder'>) {
           <EmptyState
             icon="folder-open-outline"
             title="Nothing here"
-            message="Photos and clips appear here once Plex has added them."
+            message="Photos and clips appear in this folder once Plex has added them."
           >
             <Button label="Refresh" onPress={list.refresh} />
           </EmptyState>

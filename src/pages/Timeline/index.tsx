@@ -60,7 +60,7 @@ export function TimelinePage() {
       subheader={hasScrubber && isScreenReaderEnabled && <ScrubberSteppers {...scrubberProps} />}
     >
       <View style={tw`flex-1`}>
-        <View style={[tw`flex-1`, { width: gridWidth }]}>
+        <View style={[tw`flex-1`, hasScrubber && { width: gridWidth }]}>
           <MediaGrid
             key={year}
             ref={gridRef}

@@ -18,16 +18,16 @@ const HIGHLIGHTS = [
   {
     icon: 'shield-checkmark-outline',
     title: 'Read-only',
-    detail: 'Nothing on your server ever changes.',
+    detail: 'Nothing on your server changes.',
   },
 ] as const;
 
 export function Highlights() {
   return (
-    <View style={tw`max-w-full gap-5 self-center px-2`}>
+    <View style={tw`max-w-full gap-4 self-center`}>
       {HIGHLIGHTS.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={tw`flex-row items-center gap-3.5`}>
-          <View style={tw`h-12 w-12 items-center justify-center rounded-group bg-card`}>
+        <View key={title} accessible style={tw`flex-row items-center gap-3`}>
+          <View style={tw`h-11 w-11 items-center justify-center rounded-group bg-card`}>
             <Icon name={icon} size={24} color="highlight" />
           </View>
           <View style={tw`shrink`}>

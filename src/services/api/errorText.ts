@@ -26,7 +26,7 @@ export function describeError(error: unknown, server?: ServerSummary): ErrorText
     case 'network_error':
       return {
         title: 'No connection',
-        message: 'Check your Wi-Fi or mobile data, then try again.',
+        message: 'Check your Wi-Fi or cellular data, then try again.',
         isConnectionError: true,
       };
     case 'timeout':
