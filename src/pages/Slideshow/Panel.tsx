@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useLayout';
 import { tw } from '@/styles/tw';
-
-import { useIsShortWindow } from './useIsShortWindow';
 
 /** The card at the bottom of a slideshow. Its two parts sit side by side in a short window. */
 export function Panel({ leading, trailing }: { leading: ReactNode; trailing: ReactNode }) {

@@ -4,11 +4,10 @@ import { useStore } from 'zustand';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
+import { useIsShortWindow } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import type { SlideshowPlayer } from '@/services/slideshow/player';
 import { tw } from '@/styles/tw';
-
-import { useIsShortWindow } from './useIsShortWindow';
 
 export function TransportControls({ player }: { player: SlideshowPlayer }) {
   const isPaused = useStore(player.store, state => state.isPaused);

@@ -29,6 +29,9 @@ export function TransportBar({ playback, isMuted, onMutedChange }: TransportBarP
 
   useEffect(() => playback.setMuted(isMuted), [playback, isMuted]);
 
+  if (status === 'failed') {
+    return null;
+  }
   return (
     <View>
       {hasJustResumed && (

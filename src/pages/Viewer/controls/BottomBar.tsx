@@ -3,17 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FreeSavesLabel } from '@/components/Saves/FreeSavesLabel';
+import { useIsShortWindow } from '@/hooks/useLayout';
 import type { ClipPlayback } from '@/services/playback/clipPlayback';
 import { tw } from '@/styles/tw';
 
-import { TransportBar } from '../clip/TransportBar';
-import type { PagerModel } from '../pager/usePager';
-import { useViewport } from '../useViewport';
 import { ActionRow } from './ActionRow';
 import { BarScrim } from './BarScrim';
+import { TransportBar } from '../clip/TransportBar';
+import type { PagerModel } from '../pager/usePager';
 
-/** A landscape window of at least this width gets a single row, which covers less of the photo. */
-const MIN_SINGLE_ROW_WIDTH = 560;
 const MIN_BOTTOM_PADDING = 8;
 
 interface BottomBarProps {
@@ -26,8 +24,7 @@ interface BottomBarProps {
 
 export function BottomBar({ pager, playback, onOpenInfo, children }: BottomBarProps) {
   const { bottom, left, right } = useSafeAreaInsets();
-  const { width, height } = useViewport();
-  const isStacked = width <= height || width < MIN_SINGLE_ROW_WIDTH;
+  const isStacked = !useIsShortWindow();
   // Kept here, so that it carries over from one clip to the next.
   const [isMuted, setIsMuted] = useState(false);
   const paddingBottom = Math.max(bottom, MIN_BOTTOM_PADDING);
