@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { closeSheet, selectItems, serveWhiteImages } from './steps';
+import { closeSheet, pauseSlideshow, selectItems, serveWhiteImages } from './steps';
 
 const LIBRARY_TITLE = 'Photographs from both sides of the family, 1950 to today';
 const FOLDER_TITLE = 'A summer driving from Lisbon to Tallinn in a borrowed van';
@@ -13,7 +13,7 @@ test('long titles', async ({ app, captureScreen, page, plex, viewer }) => {
     folder: FOLDER_TITLE,
     items: [{ title: PHOTO_TITLE, takenAt: '2023-09-27T18:00:00', tags: TAGS }],
   });
-  await app.open({ libraryTitle: LIBRARY_TITLE, isScreenReaderEnabled: true });
+  await app.open({ libraryTitle: LIBRARY_TITLE, settings: { slideshowIntervalSec: 10 } });
   await app.openTab('Settings');
   await captureScreen('long-settings', app.getHeading('Settings'));
 
@@ -31,7 +31,8 @@ test('long titles', async ({ app, captureScreen, page, plex, viewer }) => {
 
   await closeSheet(page);
   await app.getButton('Slideshow').last().tap();
-  await captureScreen('long-slideshow', page.getByTestId('current-slide'));
+  await pauseSlideshow(page);
+  await captureScreen('long-slideshow', app.getButton('Play'));
 });
 
 test('white photos', async ({ app, captureScreen, page, touch, viewer }) => {
@@ -52,6 +53,6 @@ test('white photos', async ({ app, captureScreen, page, touch, viewer }) => {
   await captureScreen('white-viewer', viewer.getImage());
 
   await app.getButton('Slideshow').last().tap();
-  await app.getButton('Pause').dispatchEvent('click');
+  await pauseSlideshow(page);
   await captureScreen('white-slideshow', app.getButton('Play'));
 });

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/constants/time';
+
 import { test } from './fixtures';
 
 // A tap would scroll its target into view, and the page's top out of a small screen.
@@ -18,6 +20,13 @@ test('pro', async ({ app, captureScreen, page }) => {
   await page.evaluate(() => window.preview.billing.outcome.setState('success'));
   await app.getButton('Try Pro free for 14 days').tap();
   await captureScreen('pro-trial', app.getButton('Done'));
+
+  await page.clock.setSystemTime(Date.now() + 15 * DAY_MS);
+  await page.reload();
+  await app.openTab('Settings');
+  await app.getCell('Safelight Pro').tap();
+  await app.getCell('Yearly').waitFor();
+  await captureScreen('pro-trial-ended', page.getByText(/^Your trial has ended/));
 
   await app.getCell('Yearly').dispatchEvent('click');
   await captureScreen('pro-yearly', page.getByText(/^The yearly plan renews/));

@@ -23,8 +23,13 @@ test('welcome', async ({ app, captureScreen, context, page, plex }) => {
   await captureScreen('servers-empty', app.getHeading('No media server found'));
 });
 
-test('pickers', async ({ app, captureScreen }) => {
+test('pickers', async ({ app, captureScreen, page }) => {
+  await page.route(/\/servers$/, route => route.abort());
   await app.open({ libraryTitle: null });
+  await captureScreen('servers-offline', app.getHeading('No connection'));
+
+  await page.unrouteAll();
+  await app.getButton('Try again').tap();
   await captureScreen('servers', app.getCell('Home NAS'));
 
   await app.getCell('Cottage').tap();

@@ -15,6 +15,11 @@ export async function closeSheet(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** A paused slideshow shows its controls. They may have hidden already, which would block a tap. */
+export async function pauseSlideshow(page: Page): Promise<void> {
+  await page.getByLabel('Pause', { exact: true }).dispatchEvent('click');
+}
+
 export async function selectItems(
   app: AppDriver,
   touch: TouchDriver,

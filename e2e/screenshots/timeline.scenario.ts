@@ -8,6 +8,11 @@ test('timeline', async ({ app, captureScreen, page, touch }) => {
   await expect(app.getHeading('On this day')).toBeVisible();
   await captureScreen('timeline', app.getTiles());
 
+  // Only a phone collapses the scrubber.
+  if ((await page.getByLabel('Show years').count()) > 0) {
+    await captureScreen('timeline-scrubber-collapsed', app.getButton('Show years'));
+  }
+
   await app.getButton(/^1 year ago/).tap();
   await captureScreen('timeline-on-this-day', app.getButton(/^DSC/));
 
