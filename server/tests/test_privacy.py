@@ -4,6 +4,7 @@ import pytest
 
 from dev.fake_plex.faults import Fault
 from tests.support.backend import get_error, get_json
+from tests.support.images import get_thumbnail
 from tests.support.tour import SEARCH_TEXT, list_library_requests, run_tour
 
 
@@ -62,6 +63,13 @@ async def test_log_holds_route_templates_and_nothing_private(
     ]
     assert [template for template in templates if f" {template} " not in caplog.text] == []
     assert [value for value in private_values if value in caplog.text] == []
+
+
+async def test_failed_image_is_logged_without_its_path(logging_backend, server, photo, caplog):
+    await get_thumbnail(logging_backend.create_client(server=server), photo, 240)
+
+    assert "GET /image 401" in caplog.text
+    assert "thumb" not in caplog.text
 
 
 async def test_unhandled_exception_is_reported_without_its_message(logging_backend, caplog):

@@ -37,7 +37,7 @@ async def get_session(request: Request, bearer: BearerDep) -> Session:
     return await services.sessions.authenticate_token(bearer.credentials)
 
 
-# These call each other directly, not through `Depends`, so that `ImageRoute` can call them too.
+# These call each other directly, not through `Depends`, so that the image fast path can use them.
 async def get_plex_account(request: Request, bearer: BearerDep) -> PlexAccount:
     services = await get_services(request)
     session = await get_session(request, bearer)

@@ -16,6 +16,7 @@ from safelight.events.router import router as events_router
 from safelight.health.router import router as health_router
 from safelight.items.router import router as items_router
 from safelight.libraries.router import router as libraries_router
+from safelight.media.router.images import ImageFastPathMiddleware
 from safelight.media.router.images import router as images_router
 from safelight.media.router.originals import router as originals_router
 from safelight.media.router.playback import router as playback_router
@@ -24,7 +25,6 @@ from safelight.request_log import RequestLogMiddleware, configure_logging
 from safelight.servers.router import router as servers_router
 from safelight.services import open_services
 
-# Routes are matched in order, and most requests are for images.
 ROUTERS = (
     images_router,
     originals_router,
@@ -58,6 +58,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.add_middleware(
         GZipMiddleware, compresslevel=6, exclude_content_types=("image/*", "video/*")
     )
+    app.add_middleware(ImageFastPathMiddleware, error_handlers=app.exception_handlers)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(SecurityHeadersMiddleware)
     return app

@@ -42,6 +42,15 @@ async def test_ancestors_are_listed_outermost_first(client, section, build_photo
     ]
 
 
+async def test_missing_parent_does_not_report_the_item_as_deleted(
+    client, plex, add_item, build_photo
+):
+    photo = add_item(build_photo("Tram"), "Lisbon")
+    plex.faults.add(Fault(kind="status", path=rf"{photo.parent.metadata_path}\?", status=404))
+
+    assert (await get_json(client, f"/items/{photo.rating_key}"))["ancestors"] == []
+
+
 async def test_tag_key_lists_the_tagged_items(client, section, photo, build_photo, build_clip):
     section.add_files(
         [build_clip("Waves", tags=("summer",)), build_photo("Snow", tags=("winter",))]

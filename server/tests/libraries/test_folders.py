@@ -5,6 +5,7 @@ import pytest
 from dev.fake_plex.faults import Fault
 from dev.fake_plex.library import Library
 from tests.support.backend import get_error, get_json, get_titles, list_requests
+from tests.support.clock import release_fault_after
 
 ITEMS_PATH = "/libraries/1/items"
 FOLDER_TITLES = ["Alps", "Lisbon", "Zoo"]
@@ -121,6 +122,19 @@ async def test_reply_that_cannot_be_completed_is_an_error(client, plex):
     plex.faults.add(Fault(kind="short_page", path="/all", row_count=0))
 
     assert get_error(await client.get(ITEMS_PATH)) == (503, "upstream_failed")
+
+
+async def test_short_replies_share_one_deadline(client, plex, monkeypatch):
+    plex.faults.add(Fault(kind="short_page", path="type=14", row_count=1))
+    slow_replies = [
+        plex.faults.add(Fault(kind="hang", path=f"type=14.*Start={start}")) for start in range(2)
+    ]
+
+    request = asyncio.create_task(client.get(ITEMS_PATH))
+    for fault in slow_replies:
+        await release_fault_after(plex, fault, monkeypatch, seconds=11)
+
+    assert get_error(await request) == (504, "upstream_timeout")
 
 
 async def test_malformed_row_becomes_a_placeholder_at_its_offset(client, plex):

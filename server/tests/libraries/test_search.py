@@ -59,11 +59,18 @@ async def test_text_inside_a_word_matches(client, add_photos):
     assert await find_photo_titles(client, "0042") == ["IMG_0042"]
 
 
-@pytest.mark.parametrize("text", [COMPOSED_CAFE, DECOMPOSED_CAFE, COMPOSED_CAFE.upper()])
+@pytest.mark.parametrize("text", ["cafe", COMPOSED_CAFE, DECOMPOSED_CAFE, COMPOSED_CAFE.upper()])
 async def test_accented_text_matches_every_spelling(client, add_photos, text):
     add_photos(COMPOSED_CAFE, DECOMPOSED_CAFE, "cafe", "cake")
 
     assert await find_photo_titles(client, text) == ["cafe", DECOMPOSED_CAFE, COMPOSED_CAFE]
+
+
+@pytest.mark.parametrize("title", ["Café de Flore", "Cafe, de Flore", "Cafe  de Flore"])
+async def test_phrase_ignores_the_accents_commas_and_spacing_of_a_title(client, add_photos, title):
+    add_photos(title, "Flore")
+
+    assert await find_photo_titles(client, "cafe de flore") == [title]
 
 
 @pytest.mark.parametrize("text", ["a&type=14", "100%", "%41", "#1", '"x"', "it's", "a+b", "🎉"])
@@ -104,9 +111,21 @@ async def test_results_are_truncated_past_500(client, add_photos, match_count, e
     assert (len(results["photos"]), results["truncated"]) == (500, expected)
 
 
-async def test_queries_that_plex_rejects_are_skipped(client, plex, add_photos):
-    add_photos("Beach")
-    plex.faults.add(Fault(kind="status", path="/(search|tag|playlists)", status=400))
+async def test_phrase_with_a_common_word_is_not_truncated(client, add_photos):
+    add_photos(*(f"Scan {index}" for index in range(600)))
+
+    results = await search_library(client, "scan 599")
+
+    assert (get_titles(results["photos"]), results["truncated"]) == (["Scan 599"], False)
+
+
+@pytest.mark.parametrize(
+    ("path", "status"),
+    [("/search", 400), ("/tag.*type=12", 404), ("/playlists", 403), ("/all.*tag=", 500)],
+)
+async def test_unsupported_query_is_skipped(client, plex, add_item, build_photo, path, status):
+    add_item(build_photo("Beach", tags=("beach",)))
+    plex.faults.add(Fault(kind="status", path=path, status=status))
 
     assert await find_photo_titles(client, "beach") == ["Beach"]
 

@@ -65,6 +65,7 @@ def test_trusted_network_allows_plain_http_within_it(address, scheme, expected):
         ("2001-db8--1.abc.plex.direct", ip_address("2001:db8::1")),
         ("192.0.2.1", ip_address("192.0.2.1")),
         ("192-168-1-5.plex.direct.example", None),
+        ("192-168-1-5..plex.direct", None),
         ("relay.abc.plex.direct", None),
     ],
 )

@@ -8,13 +8,14 @@ from safelight.errors import ApiError
 from safelight.items.mapping import build_page_items
 from safelight.plex.account_models import ResourceList
 from safelight.plex.http import parse_reply
-from safelight.plex.models import Item, Listing, Media, Part, Section
+from safelight.plex.models import MAX_STRING_LENGTH, Item, Listing, Media, Part, Section
 
 PHOTO_ROW = {"ratingKey": "81", "key": "/library/metadata/81", "type": "photo"}
 SERVER_ROW = {"clientIdentifier": "a1", "name": "Den", "provides": "server", "accessToken": "token"}
 
 field_names = st.sampled_from(
     [field.alias for model in (Item, Media, Part) for field in model.model_fields.values()]
+    + ["Media", "Part"]
 )
 json_values = st.recursive(
     st.none() | st.booleans() | st.integers() | st.floats() | st.text(),
@@ -76,6 +77,20 @@ def test_malformed_optional_fields_are_dropped():
     [item] = parse_rows([row])
 
     assert (item.rating_key, item.thumb, item.originally_available_at) == ("81", None, None)
+
+
+def test_overlong_string_is_dropped():
+    [item] = parse_rows([PHOTO_ROW | {"title": "a" * (MAX_STRING_LENGTH + 1)}])
+
+    assert (item.rating_key, item.title) == ("81", None)
+
+
+def test_optimized_copy_is_ignored():
+    versions = [{"width": width, "Part": [{"size": width}]} for width in (1920, 640)]
+
+    [item] = parse_rows([PHOTO_ROW | {"Media": versions}])
+
+    assert (item.media.width, item.part.size) == (1920, 1920)
 
 
 def test_players_are_not_servers():

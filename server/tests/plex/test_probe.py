@@ -38,6 +38,17 @@ async def http_client(build_settings):
         yield http_client
 
 
+@pytest.fixture
+async def probe_domain(build_settings, certificate_authority, tls_port):
+    """Probes `127-0-0-1.<domain>` with one client, which trusts `certificate_authority`."""
+    context = ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT)
+    certificate_authority.configure_trust(context)
+    async with aiohttp.ClientSession(connector=aiohttp.TCPConnector(ssl=context)) as http_client:
+        yield lambda domain: probe_uri(
+            http_client, build_settings(), f"https://127-0-0-1.{domain}:{tls_port}"
+        )
+
+
 async def probe_uri(http_client, settings, uri):
     """Return the result of the identity check for each address that the policy allows."""
     resource = Resource.model_validate(
@@ -58,18 +69,15 @@ async def probe_uri(http_client, settings, uri):
 @pytest.mark.parametrize(
     ("domain", "expected"), [("abc.plex.direct", True), ("xyz.plex.direct", False)]
 )
-async def test_certificate_is_checked_against_the_host_name(
-    build_settings, certificate_authority, tls_port, domain, expected
-):
-    context = ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT)
-    certificate_authority.configure_trust(context)
+async def test_certificate_is_checked_against_the_host_name(probe_domain, domain, expected):
+    assert await probe_domain(domain) == [expected]
 
-    async with aiohttp.ClientSession(connector=aiohttp.TCPConnector(ssl=context)) as http_client:
-        results = await probe_uri(
-            http_client, build_settings(), f"https://127-0-0-1.{domain}:{tls_port}"
-        )
 
-    assert results == [expected]
+async def test_connection_is_not_reused_for_another_host_name(probe_domain):
+    """Plex's relay serves many servers at one address and port."""
+    await probe_domain("abc.plex.direct")
+
+    assert await probe_domain("xyz.plex.direct") == [False]
 
 
 async def test_certificate_of_an_unknown_authority_is_refused(

@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from dev.fake_plex.catalog.section import Section
-from dev.fake_plex.catalog.table import FOLDER_TYPE, ItemIndex, to_timestamp
+from dev.fake_plex.catalog.table import FOLDER_TYPE, ItemIndex, remove_accents, to_timestamp
 
 Mask = NDArray[np.bool_]
 
@@ -74,8 +74,10 @@ def _match_parent(section: Section, rating_key: int) -> Mask:
 def _match_word_prefix(index: ItemIndex, text: str) -> Mask:
     if text.endswith(" ") or "  " in text:
         return np.zeros(index.row_count, np.bool_)
-    later_word = f" {text}"
     titles = index.lowercase_titles
+    if " " not in text:  # Plex ignores accents only in a query of one word.
+        text, titles = remove_accents(text), index.unaccented_titles
+    later_word = f" {text}"
     return np.array([title.startswith(text) or later_word in title for title in titles], np.bool_)
 
 

@@ -2,6 +2,7 @@
 
 import calendar
 import re
+import unicodedata
 from collections import defaultdict
 from collections.abc import Hashable
 from datetime import date
@@ -27,11 +28,16 @@ UNDATED = -(2**62)
 
 _TYPE_NUMBERS = {Clip: CLIP_TYPE, Photo: PHOTO_TYPE, Folder: FOLDER_TYPE}
 _NUMBER = re.compile(r"[0-9]+")
+_ACCENT = re.compile(r"[\u0300-\u036f]")
 
 
 def to_timestamp(local_time: date | None) -> int:
     """Return the seconds from 1970-01-01 00:00 to `local_time`, with no time zone applied."""
     return calendar.timegm(local_time.timetuple()) if local_time else UNDATED
+
+
+def remove_accents(text: str) -> str:
+    return _ACCENT.sub("", unicodedata.normalize("NFD", text))
 
 
 class ItemTable:
@@ -149,6 +155,10 @@ class ItemIndex:
     def years(self) -> IntArray:
         years = self.timestamps.astype("datetime64[s]").astype("datetime64[Y]").astype(np.int64)
         return np.where(self.timestamps == UNDATED, UNDATED, years + 1970)
+
+    @cached_property
+    def unaccented_titles(self) -> list[str]:
+        return [remove_accents(title) for title in self.lowercase_titles]
 
     @cached_property
     def lowercase_paths(self) -> list[str]:

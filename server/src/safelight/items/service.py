@@ -4,7 +4,7 @@ from pathlib import PurePosixPath, PureWindowsPath
 from safelight.items.mapping import build_media_item
 from safelight.items.schemas import Ancestor, ItemDetail, MediaItem, Tag
 from safelight.plex.items import fetch_item, fetch_items
-from safelight.plex.models import Item
+from safelight.plex.models import DetailedItem, Item
 from safelight.plex.sections import list_tags
 from safelight.plex.server import PlexServer
 
@@ -42,7 +42,7 @@ def get_file_name(file_path: str) -> str:
     return path_class(file_path).name
 
 
-async def _resolve_tags(server: PlexServer, item: Item) -> list[Tag]:
+async def _resolve_tags(server: PlexServer, item: DetailedItem) -> list[Tag]:
     """Look up the keys in the library's tag list where Plex names the tags without them."""
     keys_by_title = {tag.tag: tag.id for tag in item.tags if tag}
     if item.library_key and not all(keys_by_title.values()):
@@ -54,6 +54,9 @@ async def _resolve_tags(server: PlexServer, item: Item) -> list[Tag]:
 async def _list_ancestors(server: PlexServer, item: Item) -> list[Ancestor]:
     ancestors: list[Ancestor] = []
     while item.parent_rating_key and len(ancestors) < MAX_FOLDER_DEPTH:
-        item = await fetch_item(server, item.parent_rating_key)
+        parents = await fetch_items(server, [item.parent_rating_key])
+        if not parents:  # `not_found` would report the item itself as deleted.
+            break
+        item = parents[0]
         ancestors.insert(0, Ancestor(rating_key=item.rating_key, title=item.title or ""))
     return ancestors

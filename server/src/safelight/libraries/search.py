@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from safelight.concurrency import run_concurrently
 from safelight.items.mapping import build_media_item, sort_newest_first
 from safelight.libraries.schemas import Collection, SearchResults
-from safelight.libraries.search_text import fold_text, list_spellings
+from safelight.libraries.search_text import fold_text, get_longest_word, list_spellings
 from safelight.plex.items import list_items
 from safelight.plex.models import Item
 from safelight.plex.queries import (
@@ -14,6 +14,7 @@ from safelight.plex.queries import (
     build_playlist_query,
     build_tag_query,
     build_title_queries,
+    build_word_prefix_queries,
 )
 from safelight.plex.sections import get_section, list_playlists, list_tags
 from safelight.plex.server import PlexServer
@@ -61,15 +62,24 @@ async def search_library(server: PlexServer, library_key: str, text: str) -> Sea
 
 
 async def _search_titles(server: PlexServer, library_key: str, text: str) -> Matches:
-    queries = [
+    phrase_queries = [
         query
         for spelling in list_spellings(text)
         for query in build_title_queries(library_key, spelling)
     ]
-    candidates = await _list_matches(server, queries)
+    # One word also finds the titles whose accents, commas or spacing differ from the phrase's.
+    word_queries = [
+        query
+        for query in build_word_prefix_queries(library_key, get_longest_word(text))
+        if query not in phrase_queries
+    ]
+    by_phrase, by_word = await run_concurrently(
+        _list_matches(server, queries) for queries in (phrase_queries, word_queries)
+    )
     term = fold_text(text)
-    items = [item for item in candidates.items if term in fold_text(item.title or "")]
-    return Matches(items, candidates.is_truncated)
+    candidates = by_phrase.items + by_word.items
+    items = [item for item in candidates if term in fold_text(item.title or "")]
+    return Matches(items, by_phrase.is_truncated)
 
 
 async def _search_tags(
@@ -80,9 +90,9 @@ async def _search_tags(
         for tag in await list_tags(server, library_key)
         if term in fold_text(tag.title)
     ]
-    tag_keys = [tag.key for tag in tags[:MAX_GROUP_SIZE]]
+    query = build_tag_query(library_key, [tag.key for tag in tags[:MAX_GROUP_SIZE]])
     matches, _ = await asyncio.gather(
-        _list_matches(server, [build_tag_query(library_key, tag_keys)] if tags else []),
+        _list_matches(server, [query.as_optional()] if tags else []),
         run_concurrently(
             _add_cover(server, tag, build_tag_query(library_key, [tag.key]))
             for tag in tags[:MAX_COVERS_PER_KIND]
@@ -115,5 +125,5 @@ async def _list_matches(server: PlexServer, queries: list[ItemQuery]) -> Matches
 
 
 async def _add_cover(server: PlexServer, collection: Collection, query: ItemQuery) -> None:
-    reply = await list_items(server, query, start=0, size=1)
+    reply = await list_items(server, query.as_optional(), start=0, size=1)
     collection.thumb_path = next((row.thumb for row in reply.rows if row), None)

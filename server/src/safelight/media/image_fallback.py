@@ -1,4 +1,4 @@
-"""The best available copy of a photo that Plex cannot convert."""
+"""The best available copy of an image that Plex cannot convert."""
 
 import io
 from collections.abc import Awaitable
@@ -9,6 +9,7 @@ from PIL.JpegImagePlugin import JpegImageFile
 from PIL.PngImagePlugin import PngImageFile
 
 from safelight.errors import ApiError, ErrorCode
+from safelight.media.schemas import ImageQuery
 from safelight.plex.images import (
     MAX_IMAGE_BYTES,
     SIGNATURE_BYTES,
@@ -16,7 +17,9 @@ from safelight.plex.images import (
     ImageOptions,
     convert_image,
     detect_media_type,
+    fetch_stored_thumbnail,
 )
+from safelight.plex.media_paths import is_part_path
 from safelight.plex.server import PlexServer, PlexStatusError
 from safelight.plex.streams import MediaStream, open_part
 
@@ -31,17 +34,26 @@ def is_image_refusal(error: ApiError) -> bool:
 
 
 async def find_fallback(
-    server: PlexServer, part_path: str, thumb_path: str | None, options: ImageOptions
+    server: PlexServer, query: ImageQuery, options: ImageOptions
 ) -> Image | MediaStream | None:
     """Prefer a full-size thumbnail, then a JPEG or PNG original, then a smaller thumbnail."""
+    if not is_part_path(query.path):
+        return await _ignore_refusal(fetch_stored_thumbnail(server, query.path))
     thumbnail = None
-    if thumb_path:
-        thumbnail = await _ignore_refusal(convert_image(server, thumb_path, options))
+    if query.thumb_path:
+        thumbnail = await _find_thumbnail(server, query.thumb_path, options)
     if thumbnail:
         width, height = _read_dimensions(thumbnail)
         if width >= options.width or height >= options.height:
             return thumbnail
-    return await _ignore_refusal(_open_displayable_original(server, part_path)) or thumbnail
+    return await _ignore_refusal(_open_displayable_original(server, query.path)) or thumbnail
+
+
+async def _find_thumbnail(
+    server: PlexServer, thumb_path: str, options: ImageOptions
+) -> Image | None:
+    converted = await _ignore_refusal(convert_image(server, thumb_path, options))
+    return converted or await _ignore_refusal(fetch_stored_thumbnail(server, thumb_path))
 
 
 async def _open_displayable_original(server: PlexServer, part_path: str) -> MediaStream | None:
@@ -49,10 +61,10 @@ async def _open_displayable_original(server: PlexServer, part_path: str) -> Medi
     stream = await open_part(server, part_path, byte_range=None)
     with ExitStack() as cleanup:
         cleanup.callback(stream.close)
-        media_type = detect_media_type(await stream.peek(SIGNATURE_BYTES))
+        media_type = detect_media_type(await stream.peek_bytes(SIGNATURE_BYTES))
         if media_type is None or int(stream.headers.get("Content-Length", 0)) > MAX_IMAGE_BYTES:
             return None
-        if not all(_read_dimensions(Image(await stream.peek(MAX_HEADER_BYTES), media_type))):
+        if not all(_read_dimensions(Image(await stream.peek_bytes(MAX_HEADER_BYTES), media_type))):
             return None
         cleanup.pop_all()
     stream.media_type = media_type

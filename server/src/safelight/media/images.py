@@ -1,6 +1,7 @@
-"""Image sizes and the thumbnail queue."""
+"""Image sizes and the conversion queues."""
 
 import asyncio
+from bisect import bisect_left
 from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 
@@ -18,6 +19,8 @@ DISCONNECT_CHECK_THRESHOLD_SECONDS = 0.1
 THUMBNAIL_QUALITY = 75
 PHOTO_QUALITY = 85
 
+DisconnectCheck = Callable[[], Awaitable[bool]]
+
 
 class ImageResult(NamedTuple):
     image: Image | MediaStream
@@ -25,44 +28,42 @@ class ImageResult(NamedTuple):
 
 
 async def get_image(
-    server: PlexServer,
-    query: ImageQuery,
-    is_disconnected: Callable[[], Awaitable[bool]],
+    server: PlexServer, query: ImageQuery, is_disconnected: DisconnectCheck
 ) -> ImageResult:
-    width = next(step for step in WIDTH_STEPS if step >= query.width)
-    async with server.enforce_deadline():
-        if is_part_path(query.path):
-            return await _get_photo(server, query.path, width, query.thumb_path)
-        return ImageResult(await _get_thumbnail(server, query.path, width, is_disconnected))
+    return await server.run_with_deadline(_queue_conversion(server, query, is_disconnected))
 
 
-async def _get_thumbnail(
-    server: PlexServer, thumb_path: str, width: int, is_disconnected: Callable[[], Awaitable[bool]]
-) -> Image:
-    """Queue grid thumbnails here instead of in Plex, where an abandoned one cannot be dropped."""
-    options = ImageOptions(width, width, cover=True, quality=THUMBNAIL_QUALITY)
-    if width > MAX_GRID_WIDTH:  # A clip's full-screen poster.
-        return await convert_image(server, thumb_path, options)
+async def _queue_conversion(
+    server: PlexServer, query: ImageQuery, is_disconnected: DisconnectCheck
+) -> ImageResult:
+    """Wait here instead of in Plex, where an abandoned conversion cannot be dropped."""
+    # A wider thumbnail is a clip's full-screen poster.
+    is_viewer_image = is_part_path(query.path) or query.width > MAX_GRID_WIDTH
     loop = asyncio.get_running_loop()
     queue_time = loop.time()
-    async with server.thumbnail_semaphore:
+    async with server.viewer_image_semaphore if is_viewer_image else server.thumbnail_semaphore:
         wait_seconds = loop.time() - queue_time
         if wait_seconds > DISCONNECT_CHECK_THRESHOLD_SECONDS and await is_disconnected():
             raise ClientDisconnectedError
-        return await convert_image(server, thumb_path, options)
+        return await _convert_with_fallback(server, query)
 
 
-async def _get_photo(
-    server: PlexServer, part_path: str, width: int, thumb_path: str | None
-) -> ImageResult:
-    height = min(MAX_HEIGHT, MAX_PIXEL_COUNT // width)
-    options = ImageOptions(width, height, cover=False, quality=PHOTO_QUALITY)
+async def _convert_with_fallback(server: PlexServer, query: ImageQuery) -> ImageResult:
+    options = _build_options(query)
     try:
-        return ImageResult(await convert_image(server, part_path, options))
+        return ImageResult(await convert_image(server, query.path, options))
     except ApiError as error:
         if not is_image_refusal(error):
             raise
-        fallback = await find_fallback(server, part_path, thumb_path, options)
+        fallback = await find_fallback(server, query, options)
         if fallback is None:
             raise
         return ImageResult(fallback, is_fallback=True)
+
+
+def _build_options(query: ImageQuery) -> ImageOptions:
+    width = WIDTH_STEPS[bisect_left(WIDTH_STEPS, query.width)]
+    if is_part_path(query.path):
+        height = min(MAX_HEIGHT, MAX_PIXEL_COUNT // width)
+        return ImageOptions(width, height, cover=False, quality=PHOTO_QUALITY)
+    return ImageOptions(width, width, cover=True, quality=THUMBNAIL_QUALITY)

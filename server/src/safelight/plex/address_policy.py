@@ -6,7 +6,7 @@ from ipaddress import IPv4Address, IPv4Network, IPv6Address, IPv6Network, ip_add
 
 IpAddress = IPv4Address | IPv6Address
 
-PLEX_DIRECT_SUFFIX = ".plex.direct"
+PLEX_DIRECT_HOST = re.compile(r"(?P<label>[0-9a-f-]+)\.[\w-]{1,63}\.plex\.direct")
 DASHED_IPV4 = re.compile(r"[0-9]+(-[0-9]+){3}")
 PRIVATE_NETWORKS = [
     ip_network(cidr)
@@ -42,8 +42,8 @@ def parse_host_address(host: str) -> IpAddress | None:
     `192-168-1-5.<hash>.plex.direct` always resolves to 192.168.1.5, but routers with DNS rebinding
     protection drop that answer.
     """
-    if host.endswith(PLEX_DIRECT_SUFFIX):
-        label = host.partition(".")[0]
+    if match := PLEX_DIRECT_HOST.fullmatch(host):
+        label = match["label"]
         host = label.replace("-", "." if DASHED_IPV4.fullmatch(label) else ":")
     try:
         return ip_address(host)

@@ -9,7 +9,7 @@ from collections.abc import Mapping
 from functools import lru_cache
 from urllib.parse import quote
 
-from safelight.plex.media_paths import IMAGE_PATH_PATTERN, PART_PATH_PATTERN
+from safelight.plex.media_paths import IMAGE_PATH_PATTERN, PART_PATH_PATTERN, THUMB_PATH_PATTERN
 
 Parameters = Mapping[str, str | int]
 
@@ -48,6 +48,7 @@ TRANSCODE_NAMES = {
 PARAMETER_NAMES_BY_PATH_PATTERN: dict[str, set[str]] = {
     "/photo/:/transcode": {"url", "width", "height", "minSize", "upscale", "format", "quality"},
     PART_PATH_PATTERN: {"download"},
+    THUMB_PATH_PATTERN: set(),
     "/identity": set(),
     "/library/sections": set(),
     f"{SECTION_PATH}/all": FILTER_NAMES | PAGING_NAMES,

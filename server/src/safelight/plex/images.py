@@ -1,4 +1,4 @@
-"""Plex's image converter."""
+"""Converted images and stored thumbnails. Request them under `PlexServer.run_with_deadline`."""
 
 from dataclasses import dataclass
 
@@ -33,7 +33,7 @@ def detect_media_type(content: bytes) -> str | None:
 
 
 async def convert_image(server: PlexServer, path: str, options: ImageOptions) -> Image:
-    """Convert the thumbnail or part at `path`. Call it within `PlexServer.enforce_deadline`."""
+    """Convert the thumbnail or part at `path`."""
     parameters: Parameters = {
         "url": path,
         "width": options.width,
@@ -43,10 +43,17 @@ async def convert_image(server: PlexServer, path: str, options: ImageOptions) ->
         "format": "jpeg",
         "quality": options.quality,
     }
+    return await _fetch_image(server, "/photo/:/transcode", parameters)
+
+
+async def fetch_stored_thumbnail(server: PlexServer, thumb_path: str) -> Image:
+    """Return the thumbnail at the size that Plex stores, without the converter."""
+    return await _fetch_image(server, thumb_path, {})
+
+
+async def _fetch_image(server: PlexServer, path: str, parameters: Parameters) -> Image:
     try:
-        response = await server.open_response(
-            "/photo/:/transcode", parameters, UNCOMPRESSED_HEADERS
-        )
+        response = await server.open_response(path, parameters, UNCOMPRESSED_HEADERS)
     except PlexStatusError as error:
         if error.is_unprocessable:
             raise ApiError(ErrorCode.CONVERSION_FAILED, error.message) from None

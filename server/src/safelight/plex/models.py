@@ -20,6 +20,7 @@ from pydantic.alias_generators import to_camel
 from safelight.plex.media_paths import PART_PATH_PATTERN, THUMB_PATH_PATTERN
 from safelight.schemas import PlexKey
 
+MAX_STRING_LENGTH = 2048
 TRANSPOSING_EXIF_ORIENTATIONS = {5, 6, 7, 8}
 
 T = TypeVar("T")
@@ -42,7 +43,12 @@ PartPath = Annotated[str, StringConstraints(pattern=f"^{PART_PATH_PATTERN}$")]
 class PlexModel(BaseModel):
     """Plex varies its scalar types (`3` or `"3"`; `true`, `1` or `"1"`), so they are coerced."""
 
-    model_config = ConfigDict(alias_generator=to_camel, coerce_numbers_to_str=True, frozen=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        coerce_numbers_to_str=True,
+        frozen=True,
+        str_max_length=MAX_STRING_LENGTH,
+    )
 
 
 class Part(PlexModel):
@@ -66,7 +72,6 @@ class Media(PlexModel):
     aperture: Lenient[str] = None
     exposure: Lenient[str] = None
     iso: Lenient[PositiveInt] = None
-    parts: tuple[Part, ...] = Field(default=(), alias="Part", fail_fast=True)
 
 
 class Tag(PlexModel):
@@ -75,6 +80,8 @@ class Tag(PlexModel):
 
 
 class Item(PlexModel):
+    """A row of a listing. It holds no array, so its size is bounded."""
+
     rating_key: PlexKey
     key: str
     type: str
@@ -85,8 +92,9 @@ class Item(PlexModel):
     duration: Lenient[PositiveInt] = None
     thumb: Lenient[ThumbPath] = None
     composite: Lenient[ThumbPath] = None
-    versions: tuple[Media, ...] = Field(default=(), alias="Media", fail_fast=True)
-    tags: tuple[Lenient[Tag], ...] = Field(default=(), alias="Tag")
+    # The first `Media` is the original. Later ones are optimized copies.
+    media: Media = Field(default=Media(), validation_alias=AliasPath("Media", 0))
+    part: Part = Field(default=Part(), validation_alias=AliasPath("Media", 0, "Part", 0))
 
     @property
     def kind(self) -> Literal["photo", "clip", "folder"] | None:
@@ -98,20 +106,17 @@ class Item(PlexModel):
         return "clip" if self.type == "clip" else None
 
     @property
-    def media(self) -> Media:
-        """The original. Later versions are optimized copies."""
-        return self.versions[0] if self.versions else Media()
-
-    @property
-    def part(self) -> Part:
-        return self.media.parts[0] if self.media.parts else Part()
-
-    @property
     def upright_size(self) -> tuple[int | None, int | None]:
         """Width and height as displayed. Plex reports them before EXIF orientation."""
         if self.part.orientation in TRANSPOSING_EXIF_ORIENTATIONS:
             return self.media.height, self.media.width
         return self.media.width, self.media.height
+
+
+class DetailedItem(Item):
+    """An item that was requested by its rating key."""
+
+    tags: tuple[Lenient[Tag], ...] = Field(default=(), alias="Tag")
 
 
 class Section(PlexModel):

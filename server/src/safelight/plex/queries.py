@@ -1,9 +1,10 @@
 """The Plex queries that list items."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from enum import StrEnum
+from typing import Self
 
 from safelight.plex.allowlist import Parameters
 
@@ -28,7 +29,10 @@ class ItemQuery:
     path: str
     parameters: Parameters
     is_optional: bool = False
-    """Whether some versions of Plex reject the query, which then counts as having no results."""
+    """Whether the query counts as having no results where Plex does not support it."""
+
+    def as_optional(self) -> Self:
+        return replace(self, is_optional=True)
 
 
 def build_folder_query(
@@ -73,18 +77,19 @@ def build_title_queries(library_key: str, text: str) -> list[ItemQuery]:
     term = max((fragment.strip() for fragment in text.split(",")), key=len)
     if not term:
         return []
-    # The `title` filter matches the starts of words only. `search` matches any substring.
+    # Unlike the `title` filter, `search` matches inside words.
+    search_path = f"/library/sections/{library_key}/search"
+    return build_word_prefix_queries(library_key, term) + [
+        ItemQuery(search_path, {"type": item_type, "query": term}).as_optional()
+        for item_type in (ItemType.PHOTO, ItemType.CLIP, ItemType.FOLDER)
+    ]
+
+
+def build_word_prefix_queries(library_key: str, term: str) -> list[ItemQuery]:
+    """Match `term` at the start of a title's word. Plex ignores accents if `term` has no space."""
     return [
         _build_filter_query(library_key, {**TIMELINE_PARAMETERS, "title": term}),
         _build_filter_query(library_key, {"type": ItemType.FOLDER, "title": term}),
-        *(
-            ItemQuery(
-                f"/library/sections/{library_key}/search",
-                {"type": item_type, "query": term},
-                is_optional=True,
-            )
-            for item_type in (ItemType.PHOTO, ItemType.CLIP, ItemType.FOLDER)
-        ),
     ]
 
 

@@ -16,7 +16,9 @@ class ResourceCache:
         self._account_service = account_service
         self._credentials = credentials
         self._resources: dict[str, Resource] = {}
-        self._reload_once = alru_cache(maxsize=16, ttl=RELOAD_INTERVAL_SECONDS)(self._reload)
+        self._reload_once = alru_cache(maxsize=16, ttl=RELOAD_INTERVAL_SECONDS)(
+            self._reload_resources
+        )
 
     def __contains__(self, server_id: str) -> bool:
         return server_id in self._resources
@@ -29,7 +31,7 @@ class ResourceCache:
     async def fetch_resources(self) -> list[Resource]:
         """Return the current list, or the last known one while plex.tv is unavailable."""
         try:
-            await self._reload()
+            await self._reload_resources()
         except ApiError as error:
             if error.code is ErrorCode.UNAUTHORIZED or not self._resources:
                 raise
@@ -42,6 +44,6 @@ class ResourceCache:
         """
         await self._reload_once(cause)
 
-    async def _reload(self, _cause: str = "") -> None:
+    async def _reload_resources(self, _cause: str = "") -> None:
         servers = await self._account_service.fetch_servers(self._credentials)
         self._resources = {server.client_identifier: server for server in servers}

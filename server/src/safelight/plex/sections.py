@@ -1,9 +1,8 @@
 """A server's photo libraries, and the years, tags and playlists that they offer."""
 
-import asyncio
-
 from async_lru import alru_cache
 
+from safelight.concurrency import run_concurrently
 from safelight.errors import ApiError, ErrorCode
 from safelight.plex.allowlist import Parameters
 from safelight.plex.models import FilterValue, Listing, Playlist, Section, T
@@ -50,9 +49,9 @@ async def list_photo_years(server: PlexServer, library_key: str) -> set[int]:
 
 async def list_tags(server: PlexServer, library_key: str) -> list[FilterValue]:
     path = f"/library/sections/{library_key}/tag"
-    photo_tags, clip_tags = await asyncio.gather(
-        _list_optional_rows(server, path, {"type": ItemType.PHOTO}, Listing[FilterValue]),
-        _list_optional_rows(server, path, {"type": ItemType.CLIP}, Listing[FilterValue]),
+    photo_tags, clip_tags = await run_concurrently(
+        _list_optional_rows(server, path, {"type": item_type}, Listing[FilterValue])
+        for item_type in (ItemType.PHOTO, ItemType.CLIP)
     )
     return list(dict.fromkeys(photo_tags + clip_tags))
 
@@ -67,10 +66,10 @@ async def list_playlists(server: PlexServer) -> list[Playlist]:
 async def _list_optional_rows(
     server: PlexServer, path: str, parameters: Parameters, model: type[Listing[T]]
 ) -> list[T]:
-    """Return no rows if this version of Plex does not support the query."""
+    """Return no rows if Plex does not support the query."""
     try:
         return (await server.fetch_model(path, parameters, model)).valid_rows
     except PlexStatusError as error:
-        if error.is_unprocessable:
+        if error.is_unsupported:
             return []
         raise

@@ -1,9 +1,9 @@
 """One account's access to one media server."""
 
 import asyncio
-from collections.abc import AsyncIterator, Mapping
-from contextlib import asynccontextmanager
+from collections.abc import Awaitable, Mapping
 from http import HTTPStatus
+from typing import TypeVar
 
 import aiohttp
 
@@ -18,13 +18,17 @@ from safelight.plex.resources import ResourceCache
 
 # A NAS works on few requests at a time, and finishes even those whose client has left.
 MAX_CONCURRENT_THUMBNAILS = 6
+MAX_CONCURRENT_VIEWER_IMAGES = 8
 MAX_CONCURRENT_COUNTS = 6
 
+SUCCESS_STATUSES = {HTTPStatus.OK, HTTPStatus.PARTIAL_CONTENT}
 CODE_BY_PLEX_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.UNAUTHORIZED: ErrorCode.FORBIDDEN,  # Only plex.tv can end a session.
     HTTPStatus.FORBIDDEN: ErrorCode.FORBIDDEN,
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
 }
+
+T = TypeVar("T")
 
 
 class PlexStatusError(ApiError):
@@ -38,8 +42,13 @@ class PlexStatusError(ApiError):
 
     @property
     def is_unprocessable(self) -> bool:
-        """Plex answers 400 or 500 to an unsupported query and to an undecodable file."""
+        """Plex answers 400 or 500 to a query that it cannot parse and to an undecodable file."""
         return self.plex_status in {HTTPStatus.BAD_REQUEST, HTTPStatus.INTERNAL_SERVER_ERROR}
+
+    @property
+    def is_unsupported(self) -> bool:
+        """Whether this version of Plex lacks the query, or withholds it from this account."""
+        return self.is_unprocessable or self.code in {ErrorCode.FORBIDDEN, ErrorCode.NOT_FOUND}
 
 
 class PlexServer:
@@ -55,6 +64,7 @@ class PlexServer:
     ) -> None:
         self.id = server_id
         self.thumbnail_semaphore = asyncio.Semaphore(MAX_CONCURRENT_THUMBNAILS)
+        self.viewer_image_semaphore = asyncio.Semaphore(MAX_CONCURRENT_VIEWER_IMAGES)
         self.count_semaphore = asyncio.Semaphore(MAX_CONCURRENT_COUNTS)
         self.selector = ConnectionSelector(ConnectionProber(http_client, settings, client_id))
         self._client_id = client_id
@@ -73,17 +83,15 @@ class PlexServer:
         return parse_reply(await self.fetch_text(path, parameters), model)
 
     async def fetch_text(self, path: str, parameters: Parameters) -> str:
-        async with self.enforce_deadline(), await self.open_response(path, parameters) as response:
-            return await read_text(response)
+        return await self.run_with_deadline(self._read_reply(path, parameters))
 
-    @asynccontextmanager
-    async def enforce_deadline(self) -> AsyncIterator[None]:
-        """Limit the enclosed requests to one timeout, and turn their errors into `ApiError`."""
+    async def run_with_deadline(self, operation: Awaitable[T]) -> T:
+        """Limit `operation` to one timeout, and turn its HTTP errors into `ApiError`."""
         endpoint = self.selector.endpoint
         with translate_http_errors():
             try:
                 async with asyncio.timeout(self._settings.plex_timeout_seconds):
-                    yield
+                    return await operation
             except TimeoutError:
                 # A connection that drops packets is indistinguishable from a slow server.
                 self.selector.discard_endpoint(endpoint)
@@ -92,7 +100,7 @@ class PlexServer:
     async def open_response(
         self, path: str, parameters: Parameters, headers: Mapping[str, str] | None = None
     ) -> aiohttp.ClientResponse:
-        """Send an allowlisted GET. Call it within `enforce_deadline`, and release the response."""
+        """Send an allowlisted GET. Call it under `run_with_deadline`; release the response."""
         target = build_target(path, parameters)
         token = self.resource.access_token
         response = await self._send_with_failover(target, headers or {})
@@ -101,15 +109,19 @@ class PlexServer:
             response.release()
             await self._resources.reload_after_failure(cause=token)
             response = await self._send_with_failover(target, headers or {})
-        if response.status not in {HTTPStatus.OK, HTTPStatus.PARTIAL_CONTENT}:
+        if response.status not in SUCCESS_STATUSES:
             response.release()
             raise PlexStatusError(response)
         return response
 
+    async def _read_reply(self, path: str, parameters: Parameters) -> str:
+        async with await self.open_response(path, parameters) as response:
+            return await read_text(response)
+
     async def _send_with_failover(
         self, target: str, headers: Mapping[str, str]
     ) -> aiohttp.ClientResponse:
-        endpoint = await self._connect()
+        endpoint = await self._select_endpoint()
         headers = {
             **headers,
             "X-Plex-Client-Identifier": self._client_id,
@@ -119,10 +131,10 @@ class PlexServer:
             return await endpoint.send_request(target, headers)
         except aiohttp.ClientConnectionError:
             self.selector.discard_endpoint(endpoint)
-        endpoint = await self._connect()
+        endpoint = await self._select_endpoint()
         return await endpoint.send_request(target, headers)
 
-    async def _connect(self) -> Endpoint:
+    async def _select_endpoint(self) -> Endpoint:
         resource = self.resource
         endpoint = await self.selector.select_endpoint(resource)
         if endpoint is None:

@@ -67,7 +67,7 @@ class MediaStream:
             raise StopAsyncIteration
         return chunk
 
-    async def peek(self, min_bytes: int) -> bytes:
+    async def peek_bytes(self, min_bytes: int) -> bytes:
         """Return at least `min_bytes`, or the whole body, without consuming them."""
         while len(self._peeked) < min_bytes and (chunk := await self._read_chunk()):
             self._peeked += chunk
@@ -97,9 +97,7 @@ async def open_part(
     headers = dict(UNCOMPRESSED_HEADERS)
     if byte_range and SINGLE_BYTE_RANGE.fullmatch(byte_range):  # HTTP lets others be ignored.
         headers["Range"] = byte_range
-    async with server.enforce_deadline():
-        response = await server.open_response(
-            part_path, {"download": 1} if download else {}, headers
-        )
+    parameters = {"download": 1} if download else {}
+    response = await server.run_with_deadline(server.open_response(part_path, parameters, headers))
     suffix = PurePosixPath(part_path).suffix.lower()
     return MediaStream(response, MEDIA_TYPE_BY_SUFFIX.get(suffix, RAW_MEDIA_TYPE))

@@ -57,9 +57,8 @@ class Transcoder:
 
     async def open_segment(self, name: str) -> MediaStream:
         path = f"{self._session_path}/{name}"
-        async with self._server.enforce_deadline():
-            response = await self._server.open_response(path, {}, UNCOMPRESSED_HEADERS)
-        return MediaStream(response, "video/mp2t")
+        request = self._server.open_response(path, {}, UNCOMPRESSED_HEADERS)
+        return MediaStream(await self._server.run_with_deadline(request), "video/mp2t")
 
     async def send_command(self, command: Literal["ping", "stop"]) -> None:
         parameters = {"session": self._transcode.session_id}
