@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { typeScale } from '@/constants/theme';
@@ -21,7 +21,11 @@ export function getSectionTitleHeight(fontScale: number): number {
   return Math.ceil(typeScale.section.lineHeight * fontScale) + VERTICAL_PADDING;
 }
 
-export function SectionTitle({ title, detail, children }: SectionTitleProps) {
+export const SectionTitle = memo(function SectionTitle({
+  title,
+  detail,
+  children,
+}: SectionTitleProps) {
   const height = getSectionTitleHeight(useFontScale());
 
   return (
@@ -45,4 +49,4 @@ export function SectionTitle({ title, detail, children }: SectionTitleProps) {
       {children}
     </View>
   );
-}
+});

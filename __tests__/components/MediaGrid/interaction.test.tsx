@@ -10,12 +10,12 @@ import {
   findCell,
   getGridImages,
   getScrollCommands,
-  getTiles,
   getTileTitles,
   PHONE_GRID,
   scrollGridToItem,
 } from '@tests/support/grid';
 import { renderApp } from '@tests/support/renderApp';
+import { listRenderedTiles } from '@tests/support/renderedTiles';
 
 async function renderGrid() {
   const app = await renderApp({ items: buildPhotos(200) });
@@ -26,14 +26,6 @@ async function renderGrid() {
 async function pinchGrid(scale: number) {
   await act(() => fireGestureHandler(getByGestureTestId('grid-pinch'), [{ scale: 1 }, { scale }]));
   await advanceTime(10);
-}
-
-/** Each render of a tile gives its native view a new `style` array. */
-async function listRenderedTiles(action: () => Promise<void>) {
-  const previousStyles = new Set(getTiles().map(tile => tile.props.style));
-  await action();
-  const tiles = getTiles();
-  return getTileTitles().filter((_title, index) => !previousStyles.has(tiles[index]?.props.style));
 }
 
 test('a pinch changes the tile size, which is remembered after a restart', async () => {

@@ -9,6 +9,7 @@ import {
   type Ref,
 } from 'react';
 import { View, VirtualizedList } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useFavoriteKeys } from '@/hooks/useFavorites';
 import { usePageInsets, useScrollIndicatorProps } from '@/hooks/useLayout';
@@ -21,18 +22,18 @@ import {
   type GridRow,
   type GridSection,
 } from '@/services/grid/gridLayout';
-import { getThumbnailRange } from '@/services/grid/viewport';
+import { getThumbnailRange, type Viewport } from '@/services/grid/viewport';
 import type { IndexRange } from '@/services/lists/paging';
 import { tw } from '@/styles/tw';
 
 import type { MediaTileProps } from '../MediaTile';
 import { PullToRefresh } from '../PullToRefresh';
 import { SectionTitle } from '../SectionTitle';
-import { ThumbnailsPausedContext } from '../Thumbnail';
 import { GridSkeleton } from './GridSkeleton';
 import { ItemRow } from './ItemRow';
 import { PinchToResize } from './PinchToResize';
 import { RetryCell } from './RetryCell';
+import { ThumbnailsPausedProvider } from './ThumbnailsPausedProvider';
 import { useGridMetrics } from './useGridMetrics';
 import { useGridViewport } from './useGridViewport';
 import { useViewerLink } from './useViewerLink';
@@ -86,28 +87,32 @@ export function VirtualGrid({
     () => createGridLayout(sections, metrics, headerHeight),
     [sections, metrics, headerHeight],
   );
-  const { listRef, viewportHeight, viewport, scrollHandlers, scrollToItem, revealItem } =
+  const { listRef, viewportHeight, viewportStore, scrollHandlers, scrollToItem, revealItem } =
     useGridViewport(layout);
-  const { visibleRange } = viewport;
   const openViewer = useViewerLink(descriptor, metrics.tile.cellWidth, revealItem);
   useImperativeHandle(ref, () => ({ scrollToItem }));
   useScrollToTop(listRef);
 
-  useEffect(() => onVisibleRangeChange?.(visibleRange), [onVisibleRangeChange, visibleRange]);
   useEffect(() => {
-    if (!isLoadingPaused) {
-      loadRange(visibleRange);
+    function followViewport({ visibleRange }: Viewport) {
+      onVisibleRangeChange?.(visibleRange);
+      if (!isLoadingPaused) {
+        loadRange(visibleRange);
+      }
     }
-  }, [isLoadingPaused, loadRange, visibleRange]);
+    followViewport(viewportStore.getState());
+    return viewportStore.subscribe(followViewport);
+  }, [viewportStore, onVisibleRangeChange, isLoadingPaused, loadRange]);
 
-  const thumbnailRange = getThumbnailRange(viewport, isPrefetchAllowed);
-  const areThumbnailsPaused = (itemIndex: number) =>
-    isLoadingPaused ||
-    !isFocused ||
-    itemIndex < thumbnailRange.firstIndex ||
-    itemIndex > thumbnailRange.lastIndex;
+  function areThumbnailsPaused(viewport: Viewport, itemIndex: number) {
+    const { firstIndex, lastIndex } = getThumbnailRange(viewport, isPrefetchAllowed);
+    return isLoadingPaused || !isFocused || itemIndex < firstIndex || itemIndex > lastIndex;
+  }
 
-  const retryRowOffset = findRetryRow(list, layout, visibleRange)?.offset;
+  const retryRowOffset = useStore(
+    viewportStore,
+    ({ visibleRange }) => findRetryRow(list, layout, visibleRange)?.offset,
+  );
 
   function renderRow({ item: row }: { item: GridRow }) {
     if (row.kind === 'title') {
@@ -121,7 +126,10 @@ export function VirtualGrid({
       return <RetryCell height={row.height} onRetry={list.retryFailedPages} />;
     }
     return (
-      <ThumbnailsPausedContext value={areThumbnailsPaused(row.firstIndex)}>
+      <ThumbnailsPausedProvider
+        viewportStore={viewportStore}
+        selectIsPaused={viewport => areThumbnailsPaused(viewport, row.firstIndex)}
+      >
         <ItemRow
           kind={row.kind}
           getItem={list.getItem}
@@ -133,13 +141,16 @@ export function VirtualGrid({
           onOpenItem={openViewer}
           onOpenFolder={onOpenFolder}
         />
-      </ThumbnailsPausedContext>
+      </ThumbnailsPausedProvider>
     );
   }
 
   return (
     // Each row has its own value; this one applies to the header.
-    <ThumbnailsPausedContext value={areThumbnailsPaused(0)}>
+    <ThumbnailsPausedProvider
+      viewportStore={viewportStore}
+      selectIsPaused={viewport => areThumbnailsPaused(viewport, 0)}
+    >
       {/* Rows mount a frame after a jump. This shows in their place, so scrubbing does not flash. */}
       {isLoadingPaused && (
         <View aria-hidden style={tw`absolute inset-0`}>
@@ -170,7 +181,7 @@ export function VirtualGrid({
           {...scrollHandlers}
         />
       </PinchToResize>
-    </ThumbnailsPausedContext>
+    </ThumbnailsPausedProvider>
   );
 }
 

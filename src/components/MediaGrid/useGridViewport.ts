@@ -6,6 +6,7 @@ import {
   type NativeSyntheticEvent,
   type VirtualizedListInstance,
 } from 'react-native';
+import { createStore } from 'zustand';
 
 import { usePageInsets } from '@/hooks/useLayout';
 import type { GridLayout } from '@/services/grid/gridLayout';
@@ -24,18 +25,20 @@ export function useGridViewport(layout: GridLayout) {
   const previousLayoutRef = useRef(layout);
   const bottomInset = usePageInsets().bottom;
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
-  const [viewport, setViewport] = useState<Viewport>(() => ({
-    visibleRange: getVisibleRange(layout, 0, viewportHeight),
-    isScrollingUp: false,
-  }));
+  const [viewportStore] = useState(() =>
+    createStore<Viewport>(() => ({
+      visibleRange: getVisibleRange(layout, 0, viewportHeight),
+      isScrollingUp: false,
+    })),
+  );
 
   const trackOffset = useCallback(
     (offset: number) => {
       scrollOffsetRef.current = offset;
       const range = getVisibleRange(layout, offset, viewportHeight);
-      setViewport(current => moveViewport(current, range));
+      viewportStore.setState(current => moveViewport(current, range));
     },
-    [layout, viewportHeight],
+    [layout, viewportHeight, viewportStore],
   );
 
   function scrollToOffset(unclampedOffset: number) {
@@ -97,5 +100,5 @@ export function useGridViewport(layout: GridLayout) {
     },
   };
 
-  return { listRef, viewportHeight, viewport, scrollHandlers, scrollToItem, revealItem };
+  return { listRef, viewportHeight, viewportStore, scrollHandlers, scrollToItem, revealItem };
 }

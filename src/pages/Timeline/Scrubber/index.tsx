@@ -29,7 +29,7 @@ export function Scrubber({
   const hasOwnColumn = useHasSidebar();
   const { bottom } = usePageInsets();
   const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height / 2);
-  const visibleMonth = useStore(firstVisibleIndex, index => findMonthOfItem(months, index));
+  const visibleYear = useStore(firstVisibleIndex, index => findMonthOfItem(months, index)?.year);
 
   // The first label is "All"; the track that maps to months is the rest of the rail.
   const yearGroups = splitEvenly(years, Math.floor(availableHeight / LABEL_HEIGHT) - 1);
@@ -45,7 +45,7 @@ export function Scrubber({
     onSelectMonth,
     onScrubbingChange,
   });
-  const currentYear = selectedYear ?? (touchedMonth ?? visibleMonth)?.year;
+  const currentYear = selectedYear ?? (touchedMonth ? touchedMonth.year : visibleYear);
 
   function measureArea({ nativeEvent }: LayoutChangeEvent) {
     // A hidden screen reports a height of 0.
