@@ -7,14 +7,14 @@ import secrets
 import signal
 import sys
 from collections.abc import Iterator
-from contextlib import contextmanager, nullcontext, suppress
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import psycopg
 from pydantic import ValidationError
 from sqlalchemy import make_url
 
-from dev.database import create_database, get_database_url, temporary_database
+from dev.database import create_temporary_database, get_database_url, prepare_database
 from dev.demo import build_demo_libraries
 from dev.demo_accounts import DemoContent, build_photo_pool
 from dev.fake_plex.library import Library
@@ -24,7 +24,6 @@ from dev.fake_plex.synthetic import MAX_ITEM_COUNT, SyntheticLibrary
 from dev.sockets import ALL_INTERFACES_HOST, BindError
 from dev.stack import serve_with_fake_plex, serve_with_real_plex
 from safelight.config import DatabaseSettings
-from safelight.migrations import upgrade_database
 
 CACHE_DIRECTORY = Path(__file__).parent.parent / ".cache"
 
@@ -50,13 +49,15 @@ def parse_arguments() -> argparse.Namespace:
 
 
 @contextmanager
-def prepare_database(database_url: str, *, is_temporary: bool) -> Iterator[str]:
+def open_database(database_url: str, *, is_temporary: bool) -> Iterator[str]:
     """Yield the URL of a database that exists and is migrated."""
     DatabaseSettings.model_validate({"database_url": database_url})
-    with temporary_database(database_url) if is_temporary else nullcontext(database_url) as url:
-        create_database(url)
-        upgrade_database(url)
-        yield url
+    if is_temporary:
+        with create_temporary_database(database_url) as temporary_url:
+            yield temporary_url
+    else:
+        prepare_database(database_url)
+        yield database_url
 
 
 def load_secret_key(*, is_temporary: bool) -> str:
@@ -85,7 +86,7 @@ def build_content(arguments: argparse.Namespace) -> DemoContent:
 
 def run_stack(arguments: argparse.Namespace, database_url: str) -> None:
     host, port, is_temporary = arguments.host, arguments.port, arguments.temporary_database
-    with prepare_database(database_url, is_temporary=is_temporary) as url:
+    with open_database(database_url, is_temporary=is_temporary) as url:
         settings = {"database_url": url, "secret_key": load_secret_key(is_temporary=is_temporary)}
         if arguments.real_plex:
             asyncio.run(serve_with_real_plex(host, port, settings))

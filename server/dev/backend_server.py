@@ -50,13 +50,13 @@ class BackendServer:
     async def set_state(self, state: BackendState) -> None:
         """Drop every connection, then serve a new app, a reverse proxy's 502 page, or nothing."""
         async with self._lock:
-            await self._stop()
+            await self._stop_server()
             if state == "up":
-                await self._start(self._create_app())
+                await self._start_server(self._create_app())
             elif state == "bad_gateway":
-                await self._start(Starlette(routes=[Mount("/", _send_bad_gateway)]))
+                await self._start_server(Starlette(routes=[Mount("/", _send_bad_gateway)]))
 
-    async def _start(self, app: ASGIApp) -> None:
+    async def _start_server(self, app: ASGIApp) -> None:
         config = uvicorn.Config(
             allow_browser_preview(app),
             lifespan="on",
@@ -70,7 +70,7 @@ class BackendServer:
         if not server.started:
             raise RuntimeError("the backend failed to start; see the log above")
 
-    async def _stop(self) -> None:
+    async def _stop_server(self) -> None:
         if not self._running:
             return
         (server, task), self._running = self._running, None

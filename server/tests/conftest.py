@@ -1,7 +1,4 @@
-import os
 from contextlib import AsyncExitStack
-from dataclasses import replace
-from datetime import datetime
 
 import httpx
 import hypothesis
@@ -9,14 +6,14 @@ import psycopg
 import pytest
 
 from dev.backend_server import BackendServer
-from dev.database import DEFAULT_DATABASE_URL, temporary_database
+from dev.database import create_temporary_database, get_database_url
 from dev.fake_plex.library import Library
 from dev.fake_plex.samples import create_clip, create_photo
 from dev.fake_plex.service import FakePlex
 from safelight.config import Settings
 from safelight.main import create_app
-from safelight.migrations import upgrade_database
 from tests.support.backend import SECRET_KEY, Backend
+from tests.support.files import create_file_builder
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -29,8 +26,7 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    with temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
-        upgrade_database(url)
+    with create_temporary_database(get_database_url()) as url:
         yield url
 
 
@@ -118,15 +114,6 @@ def anonymous_client(backend):
 async def client(backend, owner, server):
     """Signed in as `owner`, and addressing `server`."""
     return await backend.sign_in(owner, server)
-
-
-def create_file_builder(template):
-    def build_file(title, taken_at=None, **fields):
-        taken_at = datetime.fromisoformat(taken_at) if taken_at else None
-        fields.setdefault("file_name", title + template.extension)
-        return replace(template, title=title, taken_at=taken_at, **fields)
-
-    return build_file
 
 
 @pytest.fixture(scope="session")

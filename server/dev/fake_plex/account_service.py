@@ -68,7 +68,7 @@ class AccountService:
         return _render_object(request, "pin", _describe_pin(request, pin))
 
     async def _get_user(self, request: web.Request) -> web.Response:
-        account = self._authenticate(request)
+        account = self._authenticate_request(request)
         user = {
             "id": account.id,
             "uuid": account.uuid,
@@ -86,14 +86,14 @@ class AccountService:
     async def _list_resources(self, request: web.Request) -> web.Response:
         resources = describe_resources(
             self._servers.values(),
-            self._authenticate(request),
+            self._authenticate_request(request),
             includes_relay=request.query.get("includeRelay") == "1",
         )
         if accepts_json(request):
             return web.json_response(resources)
         return render_xml("resources", {"resource": resources})
 
-    def _authenticate(self, request: web.Request) -> Account:
+    def _authenticate_request(self, request: web.Request) -> Account:
         token = get_plex_header(request, "X-Plex-Token")
         for account in self._accounts.values():
             if account.token == token:

@@ -58,7 +58,7 @@ class Fault(ControlModel):
             raise ValueError(f"path must be a regular expression: {error}") from error
         return path
 
-    def matches(self, target: str, request: web.Request) -> bool:
+    def matches_request(self, target: str, request: web.Request) -> bool:
         is_target = target == self.target if self.target else target != ACCOUNT_SERVICE
         return is_target and re.search(self.path, unquote(request.path_qs)) is not None
 
@@ -94,7 +94,8 @@ class FaultRegistry:
         matches = [
             active
             for active in self._faults.values()
-            if active.hit_count != active.fault.times and active.fault.matches(target, request)
+            if active.hit_count != active.fault.times
+            and active.fault.matches_request(target, request)
         ]
         for active in matches:
             active.hit_count += 1

@@ -33,7 +33,7 @@ class ImageTranscoder:
         self.serves_ready_bytes = False
         self._tasks: set[asyncio.Task[bytes | None]] = set()
 
-    async def convert(
+    async def convert_source(
         self, source: ImageSource | None, options: ConversionOptions, queue: WorkQueue
     ) -> bytes | None:
         """Return the image, or `None` if it cannot be converted.

@@ -86,7 +86,9 @@ def _read_clip(path: Path, container: str) -> Clip | None:
             taken_at=_get_modification_time(path),
             duration_ms=(reader.duration or 0) * 1000 // av.time_base,
             video_codec=video.codec.canonical_name,
-            audio_codec=next((s.cctx.codec.canonical_name for s in reader.streams.audio), None),
+            audio_codec=next(
+                (stream.cctx.codec.canonical_name for stream in reader.streams.audio), None
+            ),
             bitrate_kbps=reader.bit_rate // 1000,
         )
 

@@ -89,7 +89,10 @@ class MediaServer:
         return f"server-token-{self.machine_identifier[:8]}-{account.id}-{generation}"
 
     def find_account(self, access_token: str | None) -> Account | None:
-        return next((a for a in self._shares if self.get_access_token(a) == access_token), None)
+        for account in self._shares:
+            if self.get_access_token(account) == access_token:
+                return account
+        return None
 
     def rotate_tokens(self) -> None:
         """Replace every account's access token. plex.tv publishes the new ones."""

@@ -1,6 +1,3 @@
-from dataclasses import replace
-from datetime import datetime
-
 import aiohttp
 import pytest
 
@@ -8,6 +5,7 @@ from dev.fake_plex.library import CameraDetails, Library
 from dev.fake_plex.samples import create_clip, create_corrupt_photo, create_photo
 from dev.fake_plex.service import FakePlex
 from dev.fake_plex.synthetic import PhotoPool
+from tests.support.files import create_file_builder
 
 PLEX_HEADERS = {"Accept": "application/json", "X-Plex-Client-Identifier": "test-client"}
 
@@ -29,10 +27,7 @@ def photo_pool(sample_photo, tmp_path):
 
 @pytest.fixture
 def library(sample_photo, sample_clip):
-    def build_photo(name, taken_at=None, **fields):
-        taken_at = taken_at and datetime.fromisoformat(taken_at)
-        return replace(sample_photo, file_name=f"{name}.jpg", taken_at=taken_at, **fields)
-
+    build_photo = create_file_builder(sample_photo)
     library = Library("Photos")
     library.add(build_photo("scan 10"))
     library.add(build_photo("Scan 2", "2021-03-04T12:00"))
@@ -41,7 +36,7 @@ def library(sample_photo, sample_clip):
     camera = CameraDetails(make="Fujifilm")
     beach = trip.add(build_photo("Sunny beach", "2023-07-02T09:00", tags=("sea",), camera=camera))
     trip.add(build_photo("IMG_0042", "2024-01-01T00:00"))
-    trip.add(replace(sample_clip, taken_at=datetime.fromisoformat("2022-05-06T10:00")))
+    trip.add(create_file_builder(sample_clip)("Waves", "2022-05-06T10:00"))
     library.add_playlist("Best", [beach])
     return library
 

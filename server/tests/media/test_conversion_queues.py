@@ -5,6 +5,7 @@ import pytest
 
 from dev.fake_plex.faults import Fault
 from dev.fake_plex.library import Library
+from safelight.media.images import DISCONNECT_CHECK_THRESHOLD_SECONDS
 from safelight.plex.server import MAX_CONCURRENT_THUMBNAILS, MAX_CONCURRENT_VIEWER_IMAGES
 from tests.support.backend import list_requests
 from tests.support.clock import advance_loop_time
@@ -65,7 +66,7 @@ async def test_abandoned_images_never_reach_plex(
             request.cancel()
         await asyncio.wait(abandoned_requests)
         await client.get("/health")  # After this round trip, the backend has seen the disconnects.
-        await advance_loop_time(monkeypatch, seconds=1)
+        await advance_loop_time(monkeypatch, 2 * DISCONNECT_CHECK_THRESHOLD_SECONDS)
 
     assert (await awaited_request).status_code == 200
     assert len(list_requests(plex, "/photo/:/transcode")) == slot_count + 1

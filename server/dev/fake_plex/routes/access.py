@@ -10,7 +10,7 @@ from dev.fake_plex.server import MediaServer
 SERVER = web.AppKey("server", MediaServer)
 
 
-def authenticate(request: web.Request) -> Account:
+def authenticate_request(request: web.Request) -> Account:
     """Return the owner of the request's token. An account token is not a server token."""
     account = request.app[SERVER].find_account(get_plex_header(request, "X-Plex-Token"))
     if not account:
@@ -19,7 +19,7 @@ def authenticate(request: web.Request) -> Account:
 
 
 def get_shared_sections(request: web.Request) -> dict[str, Section]:
-    return request.app[SERVER].get_shared_sections(authenticate(request))
+    return request.app[SERVER].get_shared_sections(authenticate_request(request))
 
 
 def require_section(request: web.Request) -> Section:

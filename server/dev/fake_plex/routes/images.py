@@ -8,7 +8,7 @@ from aiohttp import web
 from dev.fake_plex.catalog.section import Item
 from dev.fake_plex.image_conversion import MAX_OUTPUT_PIXELS, ConversionOptions, ImageSource
 from dev.fake_plex.library import Clip, Photo
-from dev.fake_plex.routes.access import SERVER, authenticate, require_item
+from dev.fake_plex.routes.access import SERVER, authenticate_request, require_item
 from dev.fake_plex.routes.parts import require_part
 
 routes = web.RouteTableDef()
@@ -19,7 +19,7 @@ _PART_PATH = re.compile(r"/library/parts/([0-9]+)/[0-9]+/file[^/]*")
 
 @routes.get("/photo/:/transcode")
 async def transcode_photo(request: web.Request) -> web.Response:
-    authenticate(request)
+    authenticate_request(request)
     query = request.query
     if not all(query.get(name) for name in ("url", "width", "height")):
         raise web.HTTPBadRequest
@@ -48,7 +48,9 @@ async def _render_image(
     request: web.Request, source: ImageSource | None, options: ConversionOptions
 ) -> web.Response:
     server = request.app[SERVER]
-    image = await server.image_transcoder.convert(source, options, server.profile.conversions)
+    image = await server.image_transcoder.convert_source(
+        source, options, server.profile.conversions
+    )
     if not image:
         raise web.HTTPInternalServerError
     # Plex labels a PNG `image/jpeg` unless `format=png` asked for it.

@@ -10,13 +10,13 @@ from dev.fake_plex.catalog.metadata import (
 from dev.fake_plex.catalog.section import CREATED_AT, Item, Section, get_section_key
 from dev.fake_plex.responses import JsonObject
 from dev.fake_plex.routes.access import find_item, get_shared_sections
-from dev.fake_plex.routes.paging import listing, paginate, paginate_rows
+from dev.fake_plex.routes.paging import build_page, paginate_rows, serve_listing
 
 routes = web.RouteTableDef()
 
 
 @routes.get("/library/metadata/{rating_keys}")
-@listing
+@serve_listing
 def get_items(request: web.Request) -> JsonObject:
     """Return rows in request order. Missing ids are dropped; all of them missing is a 404."""
     rating_keys = request.match_info["rating_keys"].split(",")
@@ -31,7 +31,7 @@ def get_items(request: web.Request) -> JsonObject:
 
 
 @routes.get("/playlists")
-@listing
+@serve_listing
 def list_playlists(request: web.Request) -> JsonObject:
     playlists = [
         _describe_playlist(section, rating_key)
@@ -43,7 +43,7 @@ def list_playlists(request: web.Request) -> JsonObject:
 
 
 @routes.get("/playlists/{rating_key:[0-9]+}/items")
-@listing
+@serve_listing
 def list_playlist_items(request: web.Request) -> JsonObject:
     rating_key = int(request.match_info["rating_key"])
     section = get_shared_sections(request).get(get_section_key(rating_key))
@@ -55,7 +55,7 @@ def list_playlist_items(request: web.Request) -> JsonObject:
         return describe_item(items[offset]) | describe_section_reference(section)
 
     playlist = _describe_playlist(section, rating_key)
-    return playlist | paginate(request, "Metadata", len(items), describe_row)
+    return playlist | build_page(request, "Metadata", len(items), describe_row)
 
 
 def _get_playlist_items(section: Section, rating_key: int) -> list[Item]:

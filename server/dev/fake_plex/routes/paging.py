@@ -13,7 +13,7 @@ from dev.fake_plex.routes.access import SERVER
 MALFORMED_ROW = {"type": "photo", "title": 404, "Media": "unavailable"}
 
 
-def listing(build_container: Callable[[web.Request], JsonObject]) -> Handler:
+def serve_listing(build_container: Callable[[web.Request], JsonObject]) -> Handler:
     """Make a handler that runs `build_container` in one of the server's listing slots."""
 
     @wraps(build_container)
@@ -24,7 +24,7 @@ def listing(build_container: Callable[[web.Request], JsonObject]) -> Handler:
     return handle_listing
 
 
-def paginate(
+def build_page(
     request: web.Request, element: str, total: int, describe_row: Callable[[int], JsonObject]
 ) -> JsonObject:
     """Return the requested page of `total` rows under the key `element`.
@@ -46,4 +46,4 @@ def paginate(
 
 
 def paginate_rows(request: web.Request, element: str, rows: Sequence[JsonObject]) -> JsonObject:
-    return paginate(request, element, len(rows), lambda offset: rows[offset])
+    return build_page(request, element, len(rows), lambda offset: rows[offset])

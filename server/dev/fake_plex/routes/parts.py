@@ -6,7 +6,7 @@ from dev.fake_plex.catalog.section import PART_ID_OFFSET, Section
 from dev.fake_plex.fault_injection import send_body
 from dev.fake_plex.library import Clip, Folder, Photo
 from dev.fake_plex.responses import render_html_error
-from dev.fake_plex.routes.access import SERVER, authenticate, require_item
+from dev.fake_plex.routes.access import SERVER, authenticate_request, require_item
 
 routes = web.RouteTableDef()
 
@@ -32,7 +32,10 @@ def require_part(request: web.Request, part_id: int) -> tuple[Section, Photo | C
 async def get_part(request: web.Request) -> web.StreamResponse:
     section, file = require_part(request, int(request.match_info["part_id"]))
     if request.query.get("download") == "1":
-        if not section.allows_downloads and authenticate(request) is not request.app[SERVER].owner:
+        if (
+            not section.allows_downloads
+            and authenticate_request(request) is not request.app[SERVER].owner
+        ):
             raise web.HTTPForbidden
     elif isinstance(file, Clip) and file.direct_play_status:
         return render_html_error(file.direct_play_status)

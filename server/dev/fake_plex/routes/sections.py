@@ -13,20 +13,20 @@ from dev.fake_plex.catalog.section import Item, Section
 from dev.fake_plex.catalog.table import PHOTO_TYPE, IntArray
 from dev.fake_plex.responses import JsonObject, get_plex_header
 from dev.fake_plex.routes.access import get_shared_sections, require_item, require_section
-from dev.fake_plex.routes.paging import listing, paginate, paginate_rows
+from dev.fake_plex.routes.paging import build_page, paginate_rows, serve_listing
 
 routes = web.RouteTableDef()
 
 
 @routes.get("/library/sections")
-@listing
+@serve_listing
 def list_sections(request: web.Request) -> JsonObject:
     sections = [describe_section(section) for section in get_shared_sections(request).values()]
     return {"title1": "Plex Library", **paginate_rows(request, "Directory", sections)}
 
 
 @routes.get("/library/sections/{section}/all")
-@listing
+@serve_listing
 def list_items(request: web.Request) -> JsonObject:
     section = require_section(request)
     is_first_page = get_plex_header(request, "X-Plex-Container-Start") in {None, "0"}
@@ -36,7 +36,7 @@ def list_items(request: web.Request) -> JsonObject:
 
 
 @routes.get("/library/metadata/{rating_key:[0-9]+}/children")
-@listing
+@serve_listing
 def list_children(request: web.Request) -> JsonObject:
     folder = require_item(request, int(request.match_info["rating_key"]))
     rows = select_rows(folder.section, (("parent", folder.rating_key), *_get_parameters(request)))
@@ -45,7 +45,7 @@ def list_children(request: web.Request) -> JsonObject:
 
 
 @routes.get("/library/sections/{section}/search")
-@listing
+@serve_listing
 def search_section(request: web.Request) -> JsonObject:
     section = require_section(request)
     if "type" not in request.query:
@@ -55,7 +55,7 @@ def search_section(request: web.Request) -> JsonObject:
 
 
 @routes.get("/library/sections/{section}/{facet:year|tag|place}")
-@listing
+@serve_listing
 def list_facet_values(request: web.Request) -> JsonObject:
     section = require_section(request)
     type_number = request.query.get("type", str(PHOTO_TYPE))
@@ -72,7 +72,7 @@ def list_facet_values(request: web.Request) -> JsonObject:
 
 
 @routes.get("/library/sections/{section}/cluster")
-@listing
+@serve_listing
 def list_clusters(request: web.Request) -> JsonObject:
     section = require_section(request)
     clusters = facets.describe_clusters(section.key, section.table.get_index())
@@ -98,5 +98,5 @@ def _paginate_items(request: web.Request, section: Section, rows: IntArray) -> J
         "allowSync": section.allows_downloads,
         **describe_section_reference(section),
         "viewGroup": section.type,
-        **paginate(request, "Metadata", len(rows), describe_row),
+        **build_page(request, "Metadata", len(rows), describe_row),
     }

@@ -8,7 +8,7 @@ from aiohttp import web
 from dev.fake_plex.catalog.section import Item
 from dev.fake_plex.library import Clip
 from dev.fake_plex.responses import get_plex_header, render_container
-from dev.fake_plex.routes.access import SERVER, authenticate, require_item
+from dev.fake_plex.routes.access import SERVER, authenticate_request, require_item
 from dev.fake_plex.video_transcoder import PLAYLIST_NAME
 
 PREFIX = "/video/:/transcode/universal"
@@ -73,7 +73,7 @@ async def get_transcode_output(request: web.Request) -> web.Response:
 
 @routes.get(PREFIX + "/{action:ping|stop}")
 async def control_transcode(request: web.Request) -> web.Response:
-    authenticate(request)
+    authenticate_request(request)
     transcoder = request.app[SERVER].video_transcoder
     session_id = request.query.get("session")
     if not session_id:
@@ -87,7 +87,7 @@ async def control_transcode(request: web.Request) -> web.Response:
 
 
 def _parse_transcode_request(request: web.Request) -> tuple[str, Item, Clip]:
-    authenticate(request)
+    authenticate_request(request)
     profile = get_plex_header(request, "X-Plex-Client-Profile-Name") or get_plex_header(
         request, "X-Plex-Platform"
     )

@@ -32,10 +32,11 @@ async def create_pin(
     body: SignInRequest | None = None,
 ) -> SignInPin:
     """Start a sign-in."""
+    callback_path = router.url_path_for("redirect_to_app")
     return await services.sign_ins.start_sign_in(
         client_id=body.client_id if body else None,
         page_url=page_url,
-        forward_url=str(request.url_for("redirect_to_app")),
+        forward_url=str(callback_path.make_absolute_url(request.base_url)),
     )
 
 

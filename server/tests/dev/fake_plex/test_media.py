@@ -11,12 +11,12 @@ VIDEO = "/video/:/transcode/universal"
 
 
 @pytest.fixture
-def transcode(server_client):
-    async def transcode(url, **parameters):
+def request_conversion(server_client):
+    async def request_conversion(url, **parameters):
         parameters = {"url": url, "width": 32, "height": 32} | parameters
         return await server_client.get("/photo/:/transcode", params=parameters)
 
-    return transcode
+    return request_conversion
 
 
 @pytest.fixture
@@ -38,41 +38,45 @@ async def decode_image(response):
         ({"width": 128, "height": 128, "upscale": 1}, (128, 96)),
     ],
 )
-async def test_an_image_is_scaled_in_proportion(transcode, section, parameters, expected_size):
-    response = await transcode(section.find_item("Scan 2").part_path, **parameters)
+async def test_an_image_is_scaled_in_proportion(
+    request_conversion, section, parameters, expected_size
+):
+    response = await request_conversion(section.find_item("Scan 2").part_path, **parameters)
 
     assert (await decode_image(response)).size == expected_size
 
 
-async def test_exif_orientation_is_applied_and_removed(transcode, section, tmp_path):
+async def test_exif_orientation_is_applied_and_removed(request_conversion, section, tmp_path):
     [item] = section.add_files([create_photo(tmp_path / "rotated.jpg", orientation=6)])
 
-    image = await decode_image(await transcode(item.part_path))
+    image = await decode_image(await request_conversion(item.part_path))
 
     red, _, blue = image.getpixel((20, 3))
     assert (image.size, dict(image.getexif())) == ((24, 32), {})
     assert red > blue
 
 
-async def test_a_png_stays_a_png_under_a_jpeg_label(transcode, section, tmp_path):
+async def test_a_png_stays_a_png_under_a_jpeg_label(request_conversion, section, tmp_path):
     [item] = section.add_files([create_photo(tmp_path / "drawing.png")])
 
-    response = await transcode(item.part_path)
+    response = await request_conversion(item.part_path)
 
     assert (response.content_type, (await decode_image(response)).format) == ("image/jpeg", "PNG")
 
 
-async def test_a_failed_conversion_leaves_the_small_thumbnail(transcode, section, sample_photo):
+async def test_a_failed_conversion_leaves_the_small_thumbnail(
+    request_conversion, section, sample_photo
+):
     [item] = section.add_files([replace(sample_photo, conversion_fails=True, thumbnail_size=16)])
 
-    assert (await transcode(item.part_path)).status == 500
-    assert (await decode_image(await transcode(item.thumb_path))).size == (16, 12)
+    assert (await request_conversion(item.part_path)).status == 500
+    assert (await decode_image(await request_conversion(item.thumb_path))).size == (16, 12)
 
 
-async def test_a_corrupt_photo_is_a_server_error(transcode, section, photo_pool):
+async def test_a_corrupt_photo_is_a_server_error(request_conversion, section, photo_pool):
     [item] = section.add_files([photo_pool.corrupt_photo])
 
-    assert (await transcode(item.thumb_path)).status == 500
+    assert (await request_conversion(item.thumb_path)).status == 500
 
 
 @pytest.mark.parametrize(
