@@ -156,7 +156,7 @@ export function Sheet({
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-        <ToastHost />
+        <ToastHost isInSheet />
       </GestureHandlerRootView>
     </Modal>
   );
