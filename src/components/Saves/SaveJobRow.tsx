@@ -26,36 +26,37 @@ export function SaveJobRow({ job, onRetry, onRemove }: JobActions & { job: SaveJ
   const isOnSelectedServer = useSelectedLibrary().server.id === job.serverId;
 
   return (
-    <View style={tw`py-3`}>
-      <View style={tw`flex-row gap-3`}>
-        <View style={tw`h-12 w-12 overflow-hidden rounded-card bg-raised`}>
-          <Thumbnail path={isOnSelectedServer ? thumbPath : null} size={THUMBNAIL_SIZE} />
-        </View>
-        <View accessible style={tw`min-h-12 flex-1 justify-center gap-0.5`}>
+    <View style={tw`flex-row gap-3 py-3`}>
+      <View style={tw`h-12 w-12 overflow-hidden rounded-card bg-raised`}>
+        <Thumbnail path={isOnSelectedServer ? thumbPath : null} size={THUMBNAIL_SIZE} />
+      </View>
+      <View style={tw`flex-1 flex-row flex-wrap items-start gap-x-2`}>
+        <View accessible style={tw`min-h-12 w-40 grow justify-center gap-0.5`}>
           <AppText isBold numberOfLines={1}>
             {title}
           </AppText>
           <SaveJobStatus job={job} />
         </View>
-        <View style={tw`-ml-2 -mr-1 h-12 w-11 items-center justify-center`}>
-          {job.state === 'saved' ? (
-            <Icon name="checkmark-circle" size={24} color="success" />
-          ) : (
-            <IconButton
-              icon="close-circle-outline"
-              label={`${isJobFailed(job) ? 'Dismiss' : 'Cancel'} ${title}`}
-              color="secondary"
-              background={null}
-              onPress={() => onRemove([job.id])}
-            />
-          )}
-        </View>
+        {isJobFailed(job) && <RecoveryActions job={job} onRetry={onRetry} />}
       </View>
-      {isJobFailed(job) && <RecoveryActions job={job} onRetry={onRetry} />}
+      <View style={tw`-ml-2 -mr-1 h-12 w-11 items-center justify-center`}>
+        {job.state === 'saved' ? (
+          <Icon name="checkmark-circle" size={24} color="success" />
+        ) : (
+          <IconButton
+            icon="close-circle-outline"
+            label={`${isJobFailed(job) ? 'Dismiss' : 'Cancel'} ${title}`}
+            color="secondary"
+            background={null}
+            onPress={() => onRemove([job.id])}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
+/** Beside the title where there is room, and otherwise below it. */
 function RecoveryActions({ job, onRetry }: Pick<JobActions, 'onRetry'> & { job: SaveJob }) {
   const { gallery } = useAppContainer().services;
 
@@ -72,7 +73,7 @@ function RecoveryActions({ job, onRetry }: Pick<JobActions, 'onRetry'> & { job: 
   }
 
   return (
-    <View style={tw`-mb-1 ml-15 mt-1 flex-row flex-wrap gap-x-2`}>
+    <View style={tw`mt-0.5 max-w-full flex-row flex-wrap gap-x-2`}>
       {canSaveAsJpeg(job) && renderAction('Save as JPEG', () => onRetry([job.id], 'jpeg'))}
       {job.error === 'permission_denied' &&
         renderAction('Open settings', gallery.openPermissionSettings)}

@@ -53,7 +53,7 @@ function DownloadProgress() {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={tw`my-px h-1 overflow-hidden rounded-full bg-control`}
+        style={tw`my-0.5 h-1 overflow-hidden rounded-full bg-control`}
       >
         <View style={[tw`h-full rounded-full bg-accent`, { width: `${percent}%` }]} />
       </View>

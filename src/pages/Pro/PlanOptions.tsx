@@ -73,13 +73,20 @@ export function PlanOptions({ request }: { request: BillingRequest }) {
 function PlanCard({ product, request }: { product: Product; request: BillingRequest }) {
   const { action, title, detail } = PLANS[product.plan];
   const isBusy = request.pendingAction === action;
+  const { tier, trialUsed } = useEntitlement().entitlement;
+  // With no trial left to offer, the page has no other main action.
+  const isMainAction = product.plan === 'lifetime' && tier === 'free' && trialUsed;
 
   return (
     <Touchable
       aria-label={`${title}, ${product.price}. ${detail}`}
       aria-busy={isBusy}
       onPress={() => request.runAction(action)}
-      style={[CARD_STYLE, tw`gap-0.5 border border-track px-3.5 py-3`]}
+      style={[
+        CARD_STYLE,
+        tw`gap-0.5 border border-track px-3.5 py-3`,
+        isMainAction && tw`border-accent bg-accent`,
+      ]}
     >
       <AppText variant="label" isBold>
         {title}
@@ -87,7 +94,7 @@ function PlanCard({ product, request }: { product: Product; request: BillingRequ
       <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={tw`text-2xl`}>
         {product.price}
       </AppText>
-      <AppText variant="caption" color="secondary">
+      <AppText variant="caption" color={isMainAction ? 'primary' : 'secondary'}>
         {detail}
       </AppText>
       {isBusy && (
