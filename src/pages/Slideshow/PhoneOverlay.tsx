@@ -1,13 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarScrim } from '@/components/BarScrim';
 import { FadingView } from '@/components/FadingView';
 import { PAGE_MARGIN } from '@/constants/layout';
-import { palette } from '@/constants/theme';
 import type { SlideshowPlayer } from '@/services/slideshow/player';
 import { tw } from '@/styles/tw';
 
@@ -15,9 +14,6 @@ import { DateCaption } from './DateCaption';
 import { SlideGestures } from './SlideGestures';
 import { StatusPill } from './StatusPill';
 import { useControlsVisibility } from './useControlsVisibility';
-
-const SCRIM_COLORS = [palette.scrim, palette.scrim, 'transparent'] as const;
-const SCRIM_LOCATIONS = [0, 0.5, 1] as const;
 
 interface PhoneOverlayProps {
   player: SlideshowPlayer;
@@ -44,12 +40,7 @@ export function PhoneOverlay({ player, header, panel, isSheetOpen }: PhoneOverla
       <NavigationBar hidden={!isVisible} />
       <SlideGestures player={player} onTap={toggleVisibility} />
       <FadingView isVisible={isVisible} onInteraction={postponeHiding}>
-        <LinearGradient
-          colors={SCRIM_COLORS}
-          locations={SCRIM_LOCATIONS}
-          pointerEvents="none"
-          style={tw`absolute inset-0 -bottom-14`}
-        />
+        <BarScrim edge="top" />
         <View style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>{header}</View>
       </FadingView>
       <StatusPill player={player} />

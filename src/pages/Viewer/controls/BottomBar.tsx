@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarScrim } from '@/components/BarScrim';
 import { FreeSavesLabel } from '@/components/Saves/FreeSavesLabel';
 import { useIsShortWindow } from '@/hooks/useLayout';
 import type { ClipPlayback } from '@/services/playback/clipPlayback';
 import { tw } from '@/styles/tw';
 
 import { ActionRow } from './ActionRow';
-import { BarScrim } from './BarScrim';
 import { TransportBar } from '../clip/TransportBar';
 import type { PagerModel } from '../pager/usePager';
 

@@ -2,13 +2,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { BarScrim } from '@/components/BarScrim';
 import { IconButton } from '@/components/IconButton';
 import { SavesIndicator } from '@/components/Saves/SavesIndicator';
 import type { MediaItem } from '@/services/api/types';
 import { tw } from '@/styles/tw';
 import { formatDate } from '@/utils/format';
-
-import { BarScrim } from './BarScrim';
 
 interface TopBarProps {
   item: MediaItem | undefined;
