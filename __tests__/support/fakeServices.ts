@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 
@@ -66,6 +67,7 @@ export function createFakeServices(backend: FakeBackend, { isTablet = false } = 
     createRandomId: randomUUID,
     signInBrowser: new FakeSignInBrowser(),
     decodeImage: imageDecoder.decodeImage,
+    ThumbnailImage: Image,
     externalDisplay: new FakeExternalDisplay(imageDecoder.decodeImage),
     downloader: new FakeDownloader(),
     gallery: new FakeGallery(),

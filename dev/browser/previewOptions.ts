@@ -1,3 +1,5 @@
+import type { Services } from '@/services/types';
+
 import type { FakeBilling } from '../billing/fakeBilling';
 import type { FakeExternalDisplay } from '../display/fakeExternalDisplay';
 import type { FakeGallery } from '../gallery/fakeGallery';
@@ -14,7 +16,12 @@ export interface PreviewOptions {
 declare global {
   interface Window {
     previewOptions?: PreviewOptions;
-    /** The fakes that a browser test drives. */
-    preview: { billing: FakeBilling; gallery: FakeGallery; display: FakeExternalDisplay };
+    /** The fakes that a browser test drives, and the database that a benchmark fills. */
+    preview: {
+      billing: FakeBilling;
+      gallery: FakeGallery;
+      display: FakeExternalDisplay;
+      openDatabase: Services['openDatabase'];
+    };
   }
 }

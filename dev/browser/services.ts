@@ -9,6 +9,7 @@ import { browserDownloader } from './downloader';
 import { decodeBrowserImage } from './imageDecoder';
 import { browserSecureStorage } from './secureStorage';
 import { createPopupBrowser } from './signInPopup';
+import { BrowserThumbnailImage } from './ThumbnailImage';
 import { createFakeBilling } from '../billing/fakeBilling';
 import { FakeExternalDisplay } from '../display/fakeExternalDisplay';
 import { FakeGallery } from '../gallery/fakeGallery';
@@ -35,7 +36,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   const billing = createFakeBilling(browserSecureStorage);
   const gallery = new FakeGallery();
   const display = new FakeExternalDisplay(decodeBrowserImage);
-  window.preview = { billing, gallery, display };
+  window.preview = { billing, gallery, display, openDatabase: openDatabaseAsync };
 
   return {
     apiUrl,
@@ -51,6 +52,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     gallery,
     billing,
     decodeImage: decodeBrowserImage,
+    ThumbnailImage: BrowserThumbnailImage,
     externalDisplay: display,
   };
 }

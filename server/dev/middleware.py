@@ -3,7 +3,7 @@
 from starlette.datastructures import MutableHeaders
 from starlette.middleware.cors import CORSMiddleware
 from starlette.requests import HTTPConnection
-from starlette.types import ASGIApp, Receive, Scope, Send
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 TOKEN_COOKIE = "safelight_token"
 # Origins on this machine or its private network. A public site must not get to use the cookie.
@@ -31,6 +31,12 @@ class CookieAuthorizationMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_without_vary(message: Message) -> None:
+            """Let an `img` element and a `fetch` with the header share one cached image."""
+            if message["type"] == "http.response.start":
+                del MutableHeaders(scope=message)["Vary"]
+            await send(message)
+
         if scope["type"] == "http" and (token := HTTPConnection(scope).cookies.get(TOKEN_COOKIE)):
             MutableHeaders(scope=scope).setdefault("Authorization", f"Bearer {token}")
-        await self._app(scope, receive, send)
+        await self._app(scope, receive, send_without_vary)

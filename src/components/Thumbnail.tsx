@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/theme';
+import { useAppContainer } from '@/hooks/useAppContainer';
 import { useMediaAccess } from '@/hooks/useSelectedLibrary';
 import { getThumbnailSource } from '@/services/api/mediaSources';
 import { tw } from '@/styles/tw';
@@ -39,6 +39,7 @@ function RemoteThumbnail({
   size,
   fallbackIcon,
 }: Required<ThumbnailProps> & { path: string }) {
+  const { ThumbnailImage } = useAppContainer().services;
   const access = useMediaAccess();
   const isMotionReduced = useReducedMotion();
   const [loadedSize, setLoadedSize] = useState<number>();
@@ -59,7 +60,7 @@ function RemoteThumbnail({
     return null;
   }
   return (
-    <Image
+    <ThumbnailImage
       alt=""
       source={source}
       cachePolicy="memory-disk"

@@ -1,6 +1,10 @@
+import type { ImageProps } from 'expo-image';
+import type { JSXElementConstructor } from 'react';
+
 import type { ExternalDisplay } from '@modules/external-display';
 
 import type { FetchFunction } from './api/client';
+import type { MediaSource } from './api/mediaSources';
 import type { Billing } from './billing/types';
 import type { Database } from './database/types';
 import type { Downloader } from './device/downloader';
@@ -10,6 +14,12 @@ import type { NetworkState } from './device/network';
 import type { ObservableValue } from './device/observableValue';
 import type { SecureStorage } from './device/secureStorage';
 import type { SignInBrowser } from './device/signInBrowser';
+
+export interface ThumbnailImageProps extends ImageProps {
+  source: MediaSource;
+  onLoad: () => void;
+  onError: () => void;
+}
 
 /** What an entry point hands to `createApp`. */
 export interface Services {
@@ -23,6 +33,8 @@ export interface Services {
   createRandomId: () => string;
   signInBrowser: SignInBrowser;
   decodeImage: DecodeImage;
+  /** Must cancel its request when it unmounts. */
+  ThumbnailImage: JSXElementConstructor<ThumbnailImageProps>;
   externalDisplay: ExternalDisplay;
   downloader: Downloader;
   gallery: Gallery;

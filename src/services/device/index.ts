@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { isTablet } from 'react-native-device-info';
 
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     createRandomId: randomUUID,
     signInBrowser,
     decodeImage: createImageDecoder(randomUUID()),
+    ThumbnailImage: Image,
     externalDisplay: createExternalDisplay(),
     downloader,
     gallery,
