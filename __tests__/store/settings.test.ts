@@ -36,3 +36,12 @@ test('one corrupt field leaves the others intact', async () => {
 
   expect(await loadSettings()).toMatchObject({ tileSize: 'medium', analyticsEnabled: false });
 });
+
+test('a failed read does not replace the stored settings with the defaults', async () => {
+  (await loadSettingsStore(services)).setState({ analyticsEnabled: false });
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await expect(loadSettings()).rejects.toThrow('disk I/O error');
+
+  expect(await loadSettings()).toMatchObject({ analyticsEnabled: false });
+});

@@ -27,6 +27,8 @@ import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet };
+/** A rotation can cancel the closing animation, and `onClose` then never fires. */
+const CLOSE_TIMEOUT_MS = 2 * durationsMs.sheet;
 /** A shadow, because a border would add to the height that the sheet measures. */
 const OUTLINE_STYLE = { boxShadow: `0 0 0 1px ${palette.raised}` };
 
@@ -68,9 +70,12 @@ export function Sheet({
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
-    if (closeRequest) {
-      sheetRef.current?.close();
+    if (!closeRequest) {
+      return undefined;
     }
+    sheetRef.current?.close();
+    const timer = setTimeout(() => setIsModalVisible(false), CLOSE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
   }, [closeRequest]);
 
   // The sheet is still off screen when its modal appears, so a screen reader finds nothing in it.

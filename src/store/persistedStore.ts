@@ -7,12 +7,15 @@ import { showToast } from '@/services/device/toast';
 /**
  * Returns a store that holds what `storage` has under `name` and writes every change back.
  * Each field of `schema` needs a `catch` default, which replaces a missing or corrupt value.
+ * A failed read rejects, because the defaults would overwrite a value that is still intact.
  */
 export async function loadPersistedStore<State extends object>(
   name: string,
   storage: StateStorage,
   schema: ZodType<State>,
 ): Promise<StoreApi<State>> {
+  const storedValue = await storage.getItem(name);
+
   async function writeItem(key: string, value: string): Promise<void> {
     try {
       await storage.setItem(key, value);
@@ -21,15 +24,16 @@ export async function loadPersistedStore<State extends object>(
     }
   }
 
-  const store = createStore<State>()(
+  return createStore<State>()(
     persist(() => schema.parse({}), {
       name,
       version: 1,
-      storage: createJSONStorage(() => ({ ...storage, setItem: writeItem })),
-      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        ...storage,
+        getItem: () => storedValue,
+        setItem: writeItem,
+      })),
       merge: (storedState, defaultState) => schema.safeParse(storedState).data ?? defaultState,
     }),
   );
-  await store.persist.rehydrate();
-  return store;
 }
