@@ -3,7 +3,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { PAGE_MARGIN } from '@/constants/layout';
 import { palette, type PaletteColor } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/useLayout';
 import { tw } from '@/styles/tw';
@@ -13,6 +12,8 @@ import { Icon, type IconName } from './Icon';
 
 /** Keeps a toast above the tab bar, the saves indicator and the Viewer's filmstrip. */
 const BOTTOM_OFFSET = 132;
+/** Centres a toast on the page header. */
+const TOP_OFFSET = 8;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
@@ -33,7 +34,7 @@ export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }) {
       config={TOAST_CONFIG}
       animationConfig={animationConfig}
       position={position}
-      topOffset={top + PAGE_MARGIN}
+      topOffset={top + TOP_OFFSET}
       bottomOffset={bottom + BOTTOM_OFFSET}
     />
   );
