@@ -18,6 +18,7 @@ export default defineConfig<ScreenshotOptions>({
   ...baseConfig,
   testDir: '.',
   testMatch: '*.scenario.ts',
+  workers: '100%',
   timeout: 90_000,
   use: { ...baseConfig.use, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
   projects: SCREENS.map(({ width, height, safeAreaInsets }) => ({
