@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkState } from '@/services/device/network';
+import { moveScreenReaderFocus } from '@/services/device/screenReader';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import type { SignInBrowser } from '@/services/device/signInBrowser';
 import type { Services } from '@/services/types';
@@ -63,6 +64,7 @@ export function createFakeServices(backend: FakeBackend, { isTablet = false } = 
     openDatabase: async () => database,
     network,
     isScreenReaderEnabled: createStore(() => false),
+    moveScreenReaderFocus,
     isTablet,
     createRandomId: randomUUID,
     signInBrowser: new FakeSignInBrowser(),

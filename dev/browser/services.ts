@@ -45,6 +45,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     openDatabase: openDatabaseAsync,
     network,
     isScreenReaderEnabled: createStore(() => isScreenReaderEnabled),
+    moveScreenReaderFocus: element => element.focus(),
     isTablet,
     createRandomId: randomUUID,
     signInBrowser: createPopupBrowser(),

@@ -5,7 +5,6 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import {
-  AccessibilityInfo,
   Keyboard,
   Modal,
   Platform,
@@ -60,7 +59,7 @@ export function Sheet({
 }: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const titleRef = useRef<TextInstance>(null);
-  const { isScreenReaderEnabled } = useAppContainer().services;
+  const { isScreenReaderEnabled, moveScreenReaderFocus } = useAppContainer().services;
   const [isModalVisible, setIsModalVisible] = useState(true);
   const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void }>();
   const { width, height } = useWindowDimensions();
@@ -81,7 +80,7 @@ export function Sheet({
   // The sheet is still off screen when its modal appears, so a screen reader finds nothing in it.
   function focusTitle(snapIndex: number) {
     if (snapIndex === 0 && titleRef.current && isScreenReaderEnabled.getState()) {
-      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+      moveScreenReaderFocus(titleRef.current);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { ImageProps } from 'expo-image';
 import type { JSXElementConstructor } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { ExternalDisplay } from '@modules/external-display';
 
@@ -29,6 +30,7 @@ export interface Services {
   openDatabase: (fileName: string) => Promise<Database>;
   network: ObservableValue<NetworkState>;
   isScreenReaderEnabled: ObservableValue<boolean>;
+  moveScreenReaderFocus: (element: HostInstance) => void;
   isTablet: boolean;
   createRandomId: () => string;
   signInBrowser: SignInBrowser;

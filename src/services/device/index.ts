@@ -13,7 +13,7 @@ import { gallery } from './gallery';
 import { limitImageCache } from './imageCache';
 import { createImageDecoder } from './imageDecoder';
 import { observeNetwork } from './network';
-import { observeScreenReader } from './screenReader';
+import { moveScreenReaderFocus, observeScreenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
 import { signInBrowser } from './signInBrowser';
 
@@ -27,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openDatabase: openDatabaseAsync,
     network: observeNetwork(createLowDataMode()),
     isScreenReaderEnabled: observeScreenReader(),
+    moveScreenReaderFocus,
     isTablet: isTablet(),
     createRandomId: randomUUID,
     signInBrowser,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { ObservableValue } from './observableValue';
@@ -8,4 +8,8 @@ export function observeScreenReader(): ObservableValue<boolean> {
   void AccessibilityInfo.isScreenReaderEnabled().then(isEnabled.setState);
   AccessibilityInfo.addEventListener('screenReaderChanged', isEnabled.setState);
   return isEnabled;
+}
+
+export function moveScreenReaderFocus(element: HostInstance): void {
+  AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 }
