@@ -31,13 +31,18 @@ function getRailLabels() {
   return buttons.map(button => button.props.accessibilityLabel);
 }
 
-/** Drags over `labelPositions`, where 0 is the top of "All", and returns the release action. */
-async function dragScrubber(...labelPositions: number[]) {
+async function startDrag() {
   const pan = createGestureController('scrubber-pan');
   await act(() => {
     pan.begin({ y: 0 });
     pan.activate({ y: 0 });
   });
+  return pan;
+}
+
+/** Drags over `labelPositions`, where 0 is the top of "All", and returns the release action. */
+async function dragScrubber(...labelPositions: number[]) {
+  const pan = await startDrag();
   for (const position of labelPositions) {
     await act(() => pan.update({ y: position * LABEL_HEIGHT }));
     await advanceTime(10);
@@ -112,6 +117,18 @@ test('a drag jumps to the month under the finger and names it', async () => {
 
   expect(screen.getByTestId('scrubber-tooltip')).toHaveTextContent('February 2021');
   expect(getHeadings()).toContain('February 2021');
+});
+
+test('a drag that continues after a rest requests no page for the month it passes', async () => {
+  const { backend } = await renderTab('Timeline', { items });
+  const pan = await startDrag();
+  await advanceTime(SCRUB_IDLE_TIMEOUT_MS);
+  const expectedStarts = getPageStarts(backend);
+
+  await act(() => pan.update({ y: 3.75 * LABEL_HEIGHT }));
+  await flushRequests();
+
+  expect(getPageStarts(backend)).toEqual(expectedStarts);
 });
 
 test('a drag in a single year spreads its months over the rail', async () => {

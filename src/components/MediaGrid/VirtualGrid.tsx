@@ -2,6 +2,7 @@ import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import range from 'lodash/range';
 import {
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   type ComponentType,
@@ -93,16 +94,16 @@ export function VirtualGrid({
   useImperativeHandle(ref, () => ({ scrollToItem }));
   useScrollToTop(listRef);
 
-  useEffect(() => {
-    function followViewport({ visibleRange }: Viewport) {
-      onVisibleRangeChange?.(visibleRange);
-      if (!isLoadingPaused) {
-        loadRange(visibleRange);
-      }
+  const followViewport = useEffectEvent(({ visibleRange }: Viewport) => {
+    onVisibleRangeChange?.(visibleRange);
+    if (!isLoadingPaused) {
+      loadRange(visibleRange);
     }
+  });
+  useEffect(() => {
     followViewport(viewportStore.getState());
-    return viewportStore.subscribe(followViewport);
-  }, [viewportStore, onVisibleRangeChange, isLoadingPaused, loadRange]);
+    return viewportStore.subscribe(viewport => followViewport(viewport));
+  }, [viewportStore, isLoadingPaused, loadRange]);
 
   function areThumbnailsPaused(viewport: Viewport, itemIndex: number) {
     const { firstIndex, lastIndex } = getThumbnailRange(viewport, isPrefetchAllowed);

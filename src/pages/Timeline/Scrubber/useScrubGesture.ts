@@ -33,17 +33,28 @@ export function useScrubGesture({
 
   // An effect, so touch events that queue up behind a slow render cause one jump, not several.
   const followTouch = useEffectEvent(() => {
-    onScrubbingChange(touchedMonth !== undefined);
     if (touchedMonth) {
-      scheduleIdle();
       onSelectMonth(touchedMonth);
       playSelectionHaptic();
     }
   });
   useLayoutEffect(() => followTouch(), [touchedMonth]);
 
-  const moveTouch = (y: number) => setTouchedMonth(findMonth(y));
-  const endTouch = () => setTouchedMonth(undefined);
+  function moveTouch(y: number) {
+    const month = findMonth(y);
+    // Loading pauses in the render before the jump, so a month that is passed requests no page.
+    if (month !== touchedMonth) {
+      onScrubbingChange(true);
+      scheduleIdle();
+    }
+    setTouchedMonth(month);
+  }
+
+  function endTouch() {
+    onScrubbingChange(false);
+    setTouchedMonth(undefined);
+  }
+
   const trackTouch = ({ y }: { y: number }) => {
     'worklet';
     touchY.set(clamp(y, 0, railHeight));
