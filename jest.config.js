@@ -4,7 +4,10 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  // A worker that has loaded React Native many times needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map(platform => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

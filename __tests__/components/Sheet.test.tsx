@@ -26,17 +26,18 @@ test('opening a sheet dismisses the keyboard, which would cover it', async () =>
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
-test.each(['requestClose', 'accessibilityEscape'])(
-  'the %s event closes a sheet',
-  async eventName => {
-    await renderApp();
-    await openSheet();
+test.each([
+  ['Android’s back button', 'onRequestClose'],
+  ['the escape gesture', 'onAccessibilityEscape'],
+])('%s closes a sheet', async (_input, handlerName) => {
+  await renderApp();
+  await openSheet();
+  const [target] = screen.container.queryAll(({ props }) => props[handlerName] !== undefined);
 
-    await fireEvent(screen.getByRole('heading', { name: 'Libraries' }), eventName);
+  await fireEvent(target, handlerName);
 
-    expect(getModals()).toEqual([]);
-  },
-);
+  expect(getModals()).toEqual([]);
+});
 
 test('a sheet’s action runs after its native modal is gone', async () => {
   const { services } = await renderTab('Settings');
