@@ -67,6 +67,13 @@ test('acceptance 8: a save cut off by the network fails, is not counted and retr
   expect(await getGalleryFileNames(page)).toHaveLength(4);
 });
 
+test('a touch passes through a toast', async ({ app, page, touch }) => {
+  await app.open();
+  await saveFromGrid(app, touch, 'Beach walk');
+
+  await expect(page.getByText('Saved to your gallery')).toHaveCSS('pointer-events', 'none');
+});
+
 test('a clip is saved whole, under its own name', async ({ app, page, touch }) => {
   await app.open();
   const detailResponse = page.waitForResponse(/\/items\/\d+\?/);

@@ -34,6 +34,7 @@ export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }) {
       config={TOAST_CONFIG}
       animationConfig={animationConfig}
       position={position}
+      swipeable={false}
       topOffset={top + TOP_OFFSET}
       bottomOffset={bottom + BOTTOM_OFFSET}
     />
@@ -46,12 +47,14 @@ interface ToastBodyProps {
   message?: string;
 }
 
+/** It takes no touches, because it slides in across the tab bar and the Viewer's buttons. */
 function ToastBody({ icon, color, message }: ToastBodyProps) {
   if (!message) {
     return null;
   }
   return (
     <View
+      pointerEvents="none"
       style={[
         tw`mx-4 max-w-form flex-row items-center gap-2 rounded-3xl bg-primary px-4 py-3`,
         { boxShadow: `0 2px 10px ${palette.scrim}` },
