@@ -7,6 +7,9 @@ export interface Point {
 
 const STEP_COUNT = 10;
 
+/** With the uneven gaps of a busy machine, gesture-handler can estimate a reversed velocity. */
+const STEP_INTERVAL_MS = 16;
+
 /** Chromium drops the next tap after a fling, so fingers rest before they lift. */
 const REST_BEFORE_RELEASE_MS = 150;
 const LONG_PRESS_MS = 700;
@@ -47,13 +50,18 @@ export class TouchDriver {
 
   /** Moves one finger along each path and leaves the fingers down. */
   async drag(...paths: [from: Point, to: Point][]): Promise<void> {
+    const startTimeMs = Date.now();
     for (let step = 0; step <= STEP_COUNT; step++) {
       const progress = step / STEP_COUNT;
       const points = paths.map(([from, to]) => ({
         x: from.x + (to.x - from.x) * progress,
         y: from.y + (to.y - from.y) * progress,
       }));
-      await this.dispatchTouch(step === 0 ? 'touchStart' : 'touchMove', points);
+      await this.dispatchTouch(
+        step === 0 ? 'touchStart' : 'touchMove',
+        points,
+        startTimeMs + step * STEP_INTERVAL_MS,
+      );
     }
   }
 
@@ -65,9 +73,11 @@ export class TouchDriver {
   private async dispatchTouch(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     points: Point[],
+    timeMs = Date.now(),
   ): Promise<void> {
     await this.session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp: timeMs / 1000,
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
   }
