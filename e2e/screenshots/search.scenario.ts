@@ -18,3 +18,16 @@ test('search', async ({ app, captureScreen, page }) => {
   await app.getButton('lake, tag').tap();
   await captureScreen('search-collection', app.getGrid().getByRole('button'));
 });
+
+test('all search results', async ({ app, captureScreen, page }) => {
+  await app.open();
+  await app.openTab('Search');
+  await page.getByRole('searchbox').fill('a');
+
+  await app.getButton('See all collections').tap();
+  await captureScreen('search-all-collections', app.getButton('Back'));
+
+  await app.getButton('Back').tap();
+  await app.getButton(/^See all photos/i).dispatchEvent('click');
+  await captureScreen('search-all-photos', app.getGrid().getByRole('button'));
+});

@@ -32,3 +32,10 @@ test('timeline', async ({ app, captureScreen, page, touch }) => {
   await expect(app.getButton('All years')).toBeVisible();
   await captureScreen('timeline-year', app.getTiles());
 });
+
+test('timeline with a screen reader', async ({ app, captureScreen, page }) => {
+  await app.open({ isScreenReaderEnabled: true });
+  await app.openTab('Timeline');
+
+  await captureScreen('timeline-screen-reader', page.getByRole('slider', { name: 'Month' }));
+});
