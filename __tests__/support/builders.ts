@@ -76,3 +76,23 @@ export function buildFolder(overrides: Partial<MediaItem> = {}): MediaItem {
     ...overrides,
   });
 }
+
+export function buildItemDetail(
+  item: MediaItem,
+  overrides: Partial<Schemas['ItemDetail']> = {},
+): Schemas['ItemDetail'] {
+  return {
+    ...item,
+    tags: [],
+    ancestors: [],
+    cameraMake: null,
+    cameraModel: null,
+    lens: null,
+    aperture: null,
+    exposure: null,
+    iso: null,
+    fileName: null,
+    fileSize: null,
+    ...overrides,
+  };
+}

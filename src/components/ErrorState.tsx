@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { describeError } from '@/services/api/errorText';
+import { describeError, type ErrorText } from '@/services/api/errorText';
 import type { ServerSummary } from '@/services/api/types';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
 
 interface ErrorStateProps {
   error: unknown;
@@ -16,16 +17,16 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, server, onRetry, children }: ErrorStateProps) {
-  const { title, message, isConnectionError } = describeError(error, server);
+  const text = describeError(error, server);
 
   return (
-    <EmptyState
-      icon={isConnectionError ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={title}
-      message={message}
-    >
+    <EmptyState icon={getErrorIcon(text)} title={text.title} message={text.message}>
       <Button label="Try again" onPress={() => onRetry()} />
       {children}
     </EmptyState>
   );
+}
+
+export function getErrorIcon({ isConnectionError }: ErrorText): IconName {
+  return isConnectionError ? 'cloud-offline-outline' : 'alert-circle-outline';
 }

@@ -24,3 +24,7 @@ export function formatDuration(durationMs: number): string {
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
+
+export function formatTitle(title: string): string {
+  return title || 'Untitled';
+}

@@ -1,20 +1,7 @@
-import type { Schemas } from '@/services/api/types';
 import { getInfoRows } from '@/services/viewer/infoRows';
-import { buildPhoto } from '@tests/support/builders';
+import { buildItemDetail, buildPhoto } from '@tests/support/builders';
 
-const EMPTY_DETAIL: Schemas['ItemDetail'] = {
-  ...buildPhoto({ width: null, height: null }),
-  tags: [],
-  ancestors: [],
-  cameraMake: null,
-  cameraModel: null,
-  lens: null,
-  aperture: null,
-  exposure: null,
-  iso: null,
-  fileName: null,
-  fileSize: null,
-};
+const EMPTY_DETAIL = buildItemDetail(buildPhoto({ width: null, height: null }));
 
 test('absent values leave no row', () => {
   expect(getInfoRows(EMPTY_DETAIL)).toEqual([]);

@@ -6,7 +6,7 @@ import partition from 'lodash/partition';
 import type { paths } from '@/services/api/schema';
 import type { MediaItem, Schemas } from '@/services/api/types';
 
-import { SCOPE } from '../builders';
+import { buildItemDetail, SCOPE } from '../builders';
 import type { FakeBackend } from './index';
 
 export type RoutePath = keyof paths;
@@ -72,26 +72,8 @@ export const ROUTE_HANDLERS: Partial<Record<RoutePath, RouteHandler>> = {
     backend.items.filter(item => ratingKeys.split(',').includes(item.ratingKey)),
   '/items/{ratingKey}': (backend, { ratingKey = '' }): Schemas['ItemDetail'] | undefined => {
     const item = backend.items.find(candidate => candidate.ratingKey === ratingKey);
-    const camera = {
-      cameraMake: null,
-      cameraModel: null,
-      lens: null,
-      aperture: null,
-      exposure: null,
-      iso: null,
-    };
     const fileName = `${item?.title}.${item?.partPath?.split('.').at(-1)}`;
-    return (
-      item && {
-        ...item,
-        ...camera,
-        fileName,
-        fileSize: null,
-        tags: [],
-        ancestors: [],
-        ...backend.details[ratingKey],
-      }
-    );
+    return item && buildItemDetail(item, { fileName, ...backend.details[ratingKey] });
   },
   '/items/{ratingKey}/playback': (_backend, { ratingKey, forceHls }): Schemas['Playback'] =>
     forceHls === 'true'

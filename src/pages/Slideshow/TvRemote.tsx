@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MediaItem } from '@/services/api/types';
 import type { SlideshowPlayer } from '@/services/slideshow/player';
 import { tw } from '@/styles/tw';
-import { formatDate } from '@/utils/format';
+import { formatDate, formatTitle } from '@/utils/format';
 
 import { SlideGestures } from './SlideGestures';
 import { SlidePreview } from './SlidePreview';
@@ -71,7 +71,7 @@ function ItemSummary({ item: { title, takenAt } }: { item: MediaItem }) {
   return (
     <View accessible>
       <AppText variant="section" numberOfLines={1}>
-        {title || 'Untitled'}
+        {formatTitle(title)}
       </AppText>
       <AppText variant="label" color="secondary">
         {takenAt ? formatDate(takenAt) : 'Undated'}

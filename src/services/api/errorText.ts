@@ -1,7 +1,7 @@
 import { getErrorCode } from './errors';
 import type { ServerSummary } from './types';
 
-interface ErrorText {
+export interface ErrorText {
   title: string;
   message: string;
   isConnectionError?: boolean;

@@ -5,6 +5,7 @@ import { unwrapResponse, type ApiClient } from '../api/client';
 import { getErrorCode } from '../api/errors';
 import { getAuthorizedSource, type MediaAccess, type MediaSource } from '../api/mediaSources';
 import type { NetworkState } from '../device/network';
+import { isNetworkConstrained } from '../prefetchPolicy';
 
 export const PING_INTERVAL_MS = 30_000;
 
@@ -42,7 +43,7 @@ export async function openClipSession({
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     // Every supported version of both platforms has an HEVC decoder.
     supportsHevc: true,
-    metered: network.isMetered || network.isLowDataMode,
+    metered: isNetworkConstrained(network),
     forceHls,
   } as const;
   const { kind, url, transcodeId } = await unwrapResponse(

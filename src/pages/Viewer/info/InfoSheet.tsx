@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { getErrorIcon } from '@/components/ErrorState';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { getItemDetailQuery } from '@/hooks/useItemDetail';
@@ -12,7 +13,7 @@ import { useLibraryContext, useSelectedLibrary } from '@/hooks/useSelectedLibrar
 import { describeError } from '@/services/api/errorText';
 import type { MediaItem } from '@/services/api/types';
 import { tw } from '@/styles/tw';
-import { formatDate } from '@/utils/format';
+import { formatDate, formatTitle } from '@/utils/format';
 
 import { ItemDetails } from './ItemDetails';
 
@@ -31,7 +32,7 @@ export function InfoSheet({ item, topPosition, onClosed }: InfoSheetProps) {
 
   return (
     <Sheet
-      title={item.title || 'Untitled'}
+      title={formatTitle(item.title)}
       subtitle={item.takenAt ? formatDate(item.takenAt, 'dddd, D MMMM YYYY') : undefined}
       topPosition={topPosition}
       isBackdropDimmed={false}
@@ -60,12 +61,11 @@ function DetailsSkeleton() {
 }
 
 function DetailsError({ error, onRetry }: { error: Error; onRetry: () => void }) {
-  const { title, message, isConnectionError } = describeError(error, useSelectedLibrary().server);
-  const icon = isConnectionError ? 'cloud-offline-outline' : 'alert-circle-outline';
+  const text = describeError(error, useSelectedLibrary().server);
 
   return (
     <View style={tw`gap-3`}>
-      <Banner icon={icon} title={title} message={message} />
+      <Banner icon={getErrorIcon(text)} title={text.title} message={text.message} />
       <Button label="Try again" variant="secondary" shape="block" onPress={() => onRetry()} />
     </View>
   );

@@ -3,23 +3,21 @@ import { useQuery } from '@tanstack/react-query';
 import { getItemDetailQuery } from '@/hooks/useItemDetail';
 import { useLibraryContext, useSelectedLibrary } from '@/hooks/useSelectedLibrary';
 import { getErrorCode } from '@/services/api/errors';
-import { describeError } from '@/services/api/errorText';
+import { describeError, type ErrorText } from '@/services/api/errorText';
 import type { MediaItem } from '@/services/api/types';
 import { isPlaceholderItem } from '@/services/viewer/itemTraits';
 
-export type FailureText = ReturnType<typeof describeError>;
-
-const PHOTO_FAILURE: FailureText = {
+const PHOTO_FAILURE: ErrorText = {
   title: 'Can’t show this photo',
   message: 'The file may be damaged, or in a format that Plex can’t read.',
 };
 
-const CLIP_FAILURE: FailureText = {
+const CLIP_FAILURE: ErrorText = {
   title: 'Can’t play this clip',
   message: 'The file may be damaged, or the connection may be too slow.',
 };
 
-const TRANSCODE_FAILURE: FailureText = {
+const TRANSCODE_FAILURE: ErrorText = {
   title: CLIP_FAILURE.title,
   message: 'Plex couldn’t convert it to a format that this device can play.',
 };
@@ -28,7 +26,7 @@ const TRANSCODE_FAILURE: FailureText = {
  * An image or a player reports no cause. Without an API `error`, a request for the item's details
  * tells a bad file from a removed item or a lost connection. Returns undefined during that request.
  */
-export function useFailureText(item: MediaItem, error?: unknown): FailureText | undefined {
+export function useFailureText(item: MediaItem, error?: unknown): ErrorText | undefined {
   const { server } = useSelectedLibrary();
   const errorCode = getErrorCode(error);
   const { error: detailError, isFetching } = useQuery({
